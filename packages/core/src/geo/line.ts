@@ -1,0 +1,159 @@
+import type { Box } from './box';
+import { EARTH_RADIUS_M, type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE, pointBetween } from './point';
+
+/** Vertices as `lat, lon, lat, lon, …` in millionths of a degree (11 cm). */
+export type Line = Int32Array;
+
+export const UNITS_PER_DEGREE = 1e6;
+const HALF_TURN = 180 * UNITS_PER_DEGREE;
+const FULL_TURN = 2 * HALF_TURN;
+const RADIANS_PER_UNIT = RADIANS_PER_DEGREE / UNITS_PER_DEGREE;
+export const METRES_PER_UNIT = METRES_PER_DEGREE / UNITS_PER_DEGREE;
+
+/** A difference of two longitudes in line units, the short way round the globe. */
+export function wrapUnits(delta: number): number {
+  return delta > HALF_TURN ? delta - FULL_TURN : delta < -HALF_TURN ? delta + FULL_TURN : delta;
+}
+
+export function lineFromPath(path: readonly LatLon[]): Line {
+  const line = new Int32Array(path.length * 2);
+  path.forEach(({ lat, lon }, index) => {
+    line[2 * index] = Math.round(lat * UNITS_PER_DEGREE);
+    line[2 * index + 1] = Math.round(lon * UNITS_PER_DEGREE);
+  });
+  return line;
+}
+
+export function vertexCount(line: Line): number {
+  return line.length >> 1;
+}
+
+export function vertexAt(line: Line, index: number): LatLon {
+  return { lat: line[2 * index] / UNITS_PER_DEGREE, lon: line[2 * index + 1] / UNITS_PER_DEGREE };
+}
+
+export function pathFromLine(line: Line): LatLon[] {
+  const path: LatLon[] = [];
+  for (let i = 0; i < line.length; i += 2) {
+    path.push({ lat: line[i] / UNITS_PER_DEGREE, lon: line[i + 1] / UNITS_PER_DEGREE });
+  }
+  return path;
+}
+
+/** Equal for vertices at one place; 180°E and 180°W are one place. */
+export function vertexKey(line: Line, index: number): string {
+  const lon = line[2 * index + 1];
+  return `${line[2 * index]},${lon === HALF_TURN ? -HALF_TURN : lon}`;
+}
+
+/** Haversine distance from the start of the line to each vertex, with one cosine per vertex. */
+export function lineDistancesM(line: Line): Float64Array {
+  const { sin, cos, asin, sqrt } = Math;
+  const count = line.length >> 1;
+  const distancesM = new Float64Array(count);
+  let previousCos = cos(line[0] * RADIANS_PER_UNIT);
+  let totalM = 0;
+  for (let i = 1; i < count; i++) {
+    const lat = line[2 * i];
+    const nextCos = cos(lat * RADIANS_PER_UNIT);
+    const sinLat = sin(((lat - line[2 * i - 2]) * RADIANS_PER_UNIT) / 2);
+    const sinLon = sin(((line[2 * i + 1] - line[2 * i - 1]) * RADIANS_PER_UNIT) / 2);
+    totalM += 2 * EARTH_RADIUS_M * asin(sqrt(sinLat * sinLat + previousCos * nextCos * sinLon * sinLon));
+    distancesM[i] = totalM;
+    previousCos = nextCos;
+  }
+  return distancesM;
+}
+
+export function lineLengthM(line: Line): number {
+  return lineDistancesM(line)[vertexCount(line) - 1];
+}
+
+export function boxOfLine(line: Line): Box {
+  let south = line[0];
+  let north = south;
+  let west = line[1];
+  let east = west;
+  for (let i = 2; i < line.length; i += 2) {
+    const lat = line[i];
+    let lon = line[i + 1];
+    if (lat < south) south = lat;
+    else if (lat > north) north = lat;
+    if (lon < west || lon > east) {
+      lon = west + wrapUnits(lon - west);
+      if (lon < west) west = lon;
+      else if (lon > east) east = lon;
+    }
+  }
+  return {
+    south: south / UNITS_PER_DEGREE,
+    west: west / UNITS_PER_DEGREE,
+    north: north / UNITS_PER_DEGREE,
+    east: east / UNITS_PER_DEGREE,
+  };
+}
+
+/** A place on a line: `share` of the way along the segment that starts at vertex `segment`. */
+export interface LinePlace {
+  segment: number;
+  share: number;
+  /** How far the place is from the point that was asked about. */
+  offsetM: number;
+}
+
+export function pointOnLine(line: Line, { segment, share }: Pick<LinePlace, 'segment' | 'share'>): LatLon {
+  return pointBetween(vertexAt(line, segment), vertexAt(line, segment + 1), share);
+}
+
+/**
+ * The place on a line nearest to a point, if one is within `radiusM` and passes `accepts`.
+ * Works on a plane that touches the globe at the point.
+ */
+export function nearestOnLine(
+  line: Line,
+  point: LatLon,
+  radiusM: number = Infinity,
+  accepts?: (place: LinePlace) => boolean,
+): LinePlace | null {
+  const lat = point.lat * UNITS_PER_DEGREE;
+  const lon = point.lon * UNITS_PER_DEGREE;
+  const lonScale = Math.cos(point.lat * RADIANS_PER_DEGREE);
+  let reach = radiusM / METRES_PER_UNIT;
+  let nearest: LinePlace | null = null;
+  let y1 = line[0] - lat;
+  for (let i = 2; i < line.length; i += 2) {
+    const y0 = y1;
+    y1 = line[i] - lat;
+    if ((y0 > reach && y1 > reach) || (y0 < -reach && y1 < -reach)) continue;
+    const x0 = wrapUnits(line[i - 1] - lon) * lonScale;
+    const dx = wrapUnits(line[i + 1] - line[i - 1]) * lonScale;
+    const dy = y1 - y0;
+    const along = -(x0 * dx + y0 * dy) / (dx * dx + dy * dy);
+    const share = along > 0 ? (along < 1 ? along : 1) : 0;
+    const x = x0 + share * dx;
+    const y = y0 + share * dy;
+    const squared = x * x + y * y;
+    if (squared > reach * reach) continue;
+    const offset = Math.sqrt(squared);
+    const place = { segment: (i >> 1) - 1, share, offsetM: offset * METRES_PER_UNIT };
+    if (accepts && !accepts(place)) continue;
+    reach = offset;
+    nearest = place;
+  }
+  return nearest;
+}
+
+/** Even-odd test over closed rings, so islands need no marking. */
+export function ringsContain(rings: readonly Line[], point: LatLon): boolean {
+  const lat = point.lat * UNITS_PER_DEGREE;
+  const lon = point.lon * UNITS_PER_DEGREE;
+  let inside = false;
+  for (const ring of rings) {
+    for (let i = 2; i < ring.length; i += 2) {
+      if (ring[i] > lat === ring[i - 2] > lat) continue;
+      const share = (lat - ring[i - 2]) / (ring[i] - ring[i - 2]);
+      if (wrapUnits(ring[i - 1] - lon) + share * wrapUnits(ring[i + 1] - ring[i - 1]) > 0) inside = !inside;
+    }
+  }
+  return inside;
+}

@@ -1,0 +1,5 @@
+export * from './lineCodec';
+export * from './mapTiles';
+export * from './packed';
+export * from './queries';
+export * from './replies';

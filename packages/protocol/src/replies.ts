@@ -1,0 +1,152 @@
+import {
+  type Box,
+  ELEVATION_SOURCES,
+  HYDROLOGY_SOURCES,
+  type Pin,
+  type Place,
+  type River,
+  type RiverLabel,
+  WAY_KINDS,
+} from '@river-length/core';
+import { z } from 'zod';
+import { packedWaterSchema, packedWaySchema } from './packed';
+import { latLonSchema } from './queries';
+
+export const boxSchema: z.ZodType<Box> = z.object({
+  south: z.number(),
+  west: z.number(),
+  north: z.number(),
+  east: z.number(),
+});
+const refSchema = z.object({
+  id: z.string(),
+  name: z.string().nullable(),
+  names: z.record(z.string(), z.string()),
+});
+const labelSchema = refSchema.extend({
+  lengthM: z.number(),
+  flowsInto: refSchema.nullable(),
+}) satisfies z.ZodType<RiverLabel>;
+const figureSchema = z.object({ value: z.number(), source: z.enum(HYDROLOGY_SOURCES) }).nullable();
+
+export const riverSchema: z.ZodType<River> = labelSchema.extend({
+  kind: z.enum(WAY_KINDS),
+  hash: z.string(),
+  tiles: z.array(z.string()),
+  box: boxSchema,
+  region: z.object({ countries: z.array(z.string()), near: z.string().nullable() }),
+  branches: z.array(labelSchema),
+  allChannelsM: z.number(),
+  unmappedM: z.number(),
+  fromHeadwaterM: z.number().nullable(),
+  taggedLengthM: z.number().nullable(),
+  complete: z.boolean(),
+  overview: z.boolean(),
+  directed: z.boolean(),
+  source: latLonSchema,
+  mouth: latLonSchema,
+  dropM: z.number().nullable(),
+  elevationSource: z.enum(ELEVATION_SOURCES).nullable(),
+  discharge: figureSchema,
+  basin: figureSchema,
+});
+
+export const pinSchema: z.ZodType<Pin> = z.object({
+  tap: latLonSchema,
+  point: latLonSchema,
+  jumpM: z.number(),
+  wayId: z.number(),
+  river: labelSchema,
+  lakeId: z.number().nullable(),
+  staysOnLake: z.boolean().optional(),
+});
+
+export const tileSchema = z.object({
+  riverId: z.string(),
+  hash: z.string(),
+  bboxKey: z.string(),
+  ways: z.array(packedWaySchema).min(1),
+});
+export type Tile = z.infer<typeof tileSchema>;
+
+export const courseSchema = z.object({
+  stem: z.array(z.tuple([z.number(), z.number(), z.number()])),
+  /** A rough main stem to show while tiles load. Null for a river of one tile, which comes at once. */
+  outline: z.string().nullable(),
+});
+export type Course = z.infer<typeof courseSchema>;
+
+/** The ways of the walk between two pins; null when there is proof that none exists. */
+const routeSchema = z.object({ wayIds: z.array(z.number()).nullable() });
+export type Route = z.infer<typeof routeSchema>;
+
+/** The compact reply to every query. All of it comes from one version of the data. */
+export const packSchema = z.object({
+  dataVersion: z.string(),
+  /** The river of each tile; for `name`, the matches, best first. */
+  rivers: z.array(riverSchema),
+  tiles: z.array(tileSchema),
+  /** For `around`. */
+  snap: z
+    .object({
+      pin: pinSchema.nullable(),
+      /** Within this distance of the tap there is no other river. */
+      clearM: z.number(),
+      outsideData: z.boolean(),
+    })
+    .optional(),
+  /** For `route`, and one for each neighbour of an `around`. */
+  routes: z.array(routeSchema).optional(),
+  /** For `relation`. */
+  course: courseSchema.optional(),
+  /** For `shores` and `water`. */
+  waters: z.array(packedWaterSchema).optional(),
+});
+export type Pack = z.infer<typeof packSchema>;
+
+const quantity = z.union([z.string(), z.number()]).optional();
+
+/** The specification's reply. Overpass reports a failure as a `remark` beside no elements. */
+export const elementsSchema = z.object({
+  elements: z.array(
+    z.object({
+      type: z.string(),
+      id: z.number(),
+      tags: z
+        .object({
+          name: z.string().optional(),
+          waterway: z.string().optional(),
+          discharge: quantity,
+          basin: quantity,
+        })
+        .optional(),
+      geometry: z.array(latLonSchema).optional(),
+    }),
+  ),
+  remark: z.string().optional(),
+});
+export type Elements = z.infer<typeof elementsSchema>;
+
+/** `GET /info`. */
+export const dataInfoSchema = z.object({
+  dataVersion: z.string(),
+  /** The bundled world overview, and not an import. */
+  overview: z.boolean(),
+  /** Where the map opens; null for the whole world. */
+  box: boxSchema.nullable(),
+  /** The credit line of each source in the data. */
+  credits: z.array(z.string()),
+});
+export type DataInfo = z.infer<typeof dataInfoSchema>;
+
+/** `GET /places?q=`. */
+export const placesSchema: z.ZodType<{ places: Place[] }> = z.object({
+  places: z.array(z.object({ name: z.string(), center: latLonSchema, country: z.string().optional() })),
+});
+
+/** `GET /elevation?lat=&lon=`. */
+export const elevationSchema = z.object({
+  elevationM: z.number().nullable(),
+  source: z.enum(ELEVATION_SOURCES).nullable(),
+});
+export type ElevationReply = z.infer<typeof elevationSchema>;

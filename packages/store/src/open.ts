@@ -1,0 +1,29 @@
+import Database from 'better-sqlite3';
+import { APPLICATION_ID, FORMAT_VERSION } from './schema';
+import { Store } from './store';
+
+/** A data file that cannot be used. The message names the file and what to do. */
+export class DataFileError extends Error {}
+
+const MAPPED_BYTES = 2 ** 31;
+
+export function openStore(file: string): Store {
+  let db: Database.Database | undefined;
+  try {
+    db = new Database(file, { readonly: true, fileMustExist: true });
+    if (db.pragma('application_id', { simple: true }) !== APPLICATION_ID)
+      throw new Error('it is not a river data file');
+    const format = db.pragma('user_version', { simple: true }) as number;
+    if (format !== FORMAT_VERSION)
+      throw new Error(`it has format ${format}, and this version reads format ${FORMAT_VERSION}`);
+    db.pragma(`mmap_size = ${MAPPED_BYTES}`);
+    const store = new Store(db);
+    if (!store.info()) throw new Error('its import did not finish');
+    return store;
+  } catch (error) {
+    db?.close();
+    throw new DataFileError(
+      `Cannot read ${file}: ${(error as Error).message}. Import it again with "river-length import".`,
+    );
+  }
+}

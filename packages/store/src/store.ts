@@ -1,0 +1,144 @@
+import {
+  type Box,
+  type LatLon,
+  type River,
+  UNITS_PER_DEGREE,
+  type Water,
+  type Way,
+  boxAround,
+  nearestOnLine,
+  searchBoxes,
+} from '@river-length/core';
+import {
+  type Course,
+  type DataInfo,
+  type PackedWater,
+  type PackedWay,
+  unpackWater,
+  unpackWay,
+} from '@river-length/protocol';
+import type { Database, Statement } from 'better-sqlite3';
+import { MAJOR_RIVER_M } from './schema';
+
+const OVERLAPS = 'b.south <= ? AND b.north >= ? AND b.west <= ? AND b.east >= ?';
+
+function overlapParameters({ south, west, north, east }: Box): number[] {
+  return [north, south, east, west].map((degrees) => Math.round(degrees * UNITS_PER_DEGREE));
+}
+
+function parseWay(data: string): Way {
+  return unpackWay(JSON.parse(data) as PackedWay);
+}
+
+/** Reads the data file. */
+export class Store {
+  private readonly statements = new Map<string, Statement>();
+
+  constructor(readonly db: Database) {}
+
+  /** A prepared statement, compiled once. */
+  sql(source: string): Statement {
+    let statement = this.statements.get(source);
+    if (!statement) this.statements.set(source, (statement = this.db.prepare(source)));
+    return statement;
+  }
+
+  /** The first column of every row. */
+  column<Value>(source: string, ...parameters: unknown[]): Value[] {
+    return this.sql(source)
+      .pluck()
+      .all(...parameters) as Value[];
+  }
+
+  private json<Value>(source: string, ...parameters: unknown[]): Value | null {
+    const [text] = this.column<string | null>(source, ...parameters);
+    return text ? (JSON.parse(text) as Value) : null;
+  }
+
+  /** Runs a query that ends in a box test once for each side of the 180° meridian. */
+  inBox<Value>(select: string, box: Box, ...parameters: unknown[]): Value[] {
+    const found = searchBoxes(box).map((part) =>
+      this.column<Value>(`${select} ${OVERLAPS}`, ...parameters, ...overlapParameters(part)),
+    );
+    return found.length === 1 ? found[0] : [...new Set(found.flat())];
+  }
+
+  meta<Value>(key: string): Value | null {
+    return this.json<Value>('SELECT value FROM meta WHERE key = ?', key);
+  }
+
+  info(): DataInfo {
+    return this.meta<DataInfo>('info') as DataInfo;
+  }
+
+  way(id: number): Way | null {
+    const packed = this.json<PackedWay>('SELECT data FROM ways WHERE id = ?', id);
+    return packed && unpackWay(packed);
+  }
+
+  /** Ways whose boxes overlap a box, of rivers at least `minRiverM` long. */
+  waysIn(box: Box, minRiverM: number = 0): Way[] {
+    const index = minRiverM >= MAJOR_RIVER_M ? 'major_way_boxes' : 'way_boxes';
+    const select = `SELECT data FROM ${index} b CROSS JOIN ways w ON w.id = b.id WHERE river_length_m >= ? AND`;
+    return this.inBox<string>(select, box, minRiverM).map(parseWay);
+  }
+
+  waysNear(point: LatLon, radiusM: number): Way[] {
+    return this.waysIn(boxAround(point, radiusM)).filter((way) => nearestOnLine(way.line, point, radiusM));
+  }
+
+  river(id: string): River | null {
+    const row = this.sql('SELECT hash, data FROM rivers WHERE id = ?').get(id) as
+      { hash: string; data: string } | undefined;
+    return row ? { ...(JSON.parse(row.data) as River), hash: row.hash } : null;
+  }
+
+  /** Longest first. */
+  riverIds(minLengthM: number = 0): string[] {
+    return this.column('SELECT id FROM rivers WHERE length_m >= ? ORDER BY length_m DESC, id', minLengthM);
+  }
+
+  course(riverId: string): Course | null {
+    return this.json<Course>('SELECT course FROM rivers WHERE id = ?', riverId);
+  }
+
+  /** The river's own OSM tags that later stages read, such as `wikidata`. */
+  riverTags(riverId: string): Record<string, string> {
+    return this.json<Record<string, string>>('SELECT tags FROM rivers WHERE id = ?', riverId) ?? {};
+  }
+
+  /** The JSON of each of a river's ways, its branches' included. */
+  riverWayTexts(riverId: string): string[] {
+    return this.column(
+      'SELECT data FROM river_ways JOIN ways ON id = way WHERE river = ? ORDER BY bbox_key, way',
+      riverId,
+    );
+  }
+
+  riverWays(riverId: string): Way[] {
+    return this.riverWayTexts(riverId).map(parseWay);
+  }
+
+  tileWays(riverId: string, bboxKey: string): PackedWay[] {
+    return this.column<string>(
+      'SELECT data FROM river_ways JOIN ways ON id = way WHERE river = ? AND bbox_key = ? ORDER BY way',
+      riverId,
+      bboxKey,
+    ).map((data) => JSON.parse(data) as PackedWay);
+  }
+
+  packedWater(id: number): PackedWater | null {
+    return this.json<PackedWater>('SELECT data FROM waters WHERE id = ?', id);
+  }
+
+  watersIn(box: Box): Water[] {
+    return this.inBox<string>(
+      'SELECT data FROM water_boxes b CROSS JOIN waters w ON w.id = b.id WHERE',
+      box,
+    ).map((data) => unpackWater(JSON.parse(data) as PackedWater));
+  }
+
+  close(): void {
+    this.db.close();
+  }
+}

@@ -1,0 +1,148 @@
+import { createHash } from 'node:crypto';
+import {
+  type Box,
+  type Line,
+  type River,
+  type StemPiece,
+  UNITS_PER_DEGREE,
+  type Water,
+  type Way,
+  boxOfLine,
+  joinBoxes,
+  lineFromPath,
+  reduceLine,
+  stemPath,
+  vertexAt,
+  vertexCount,
+} from '@river-length/core';
+import { type Course, type DataInfo, encodeLine, packWater, packWay } from '@river-length/protocol';
+import Database from 'better-sqlite3';
+import { APPLICATION_ID, FORMAT_VERSION, INDEXES, MAJOR_RIVER_M, TABLES } from './schema';
+import { Store } from './store';
+
+const TILE_DEGREES = 2;
+/** A river of up to this many vertices (about 12 KB) is one tile, wherever its ways lie. */
+const SINGLE_TILE_VERTICES = 3000;
+const OUTLINE_VERTICES = 300;
+const HASH_LENGTH = 16;
+const CACHE_KIB = 256 * 1024;
+
+export interface WayPlacement {
+  /** See `TABLES`. Every way of a zone gives the same parent; a network's root zone has none. */
+  zone: number;
+  parentZone: number | null;
+  /** The length of the longest river that the way belongs to. */
+  riverLengthM: number;
+}
+
+export interface RiverDraft {
+  river: Omit<River, 'hash' | 'tiles' | 'box'>;
+  stem: StemPiece[];
+  /** Every way whose `riverIds` holds the river. */
+  ways: Pick<Way, 'id' | 'line'>[];
+  tags?: Record<string, string>;
+}
+
+function bboxKeyOf(line: Line): string {
+  const { lat, lon } = vertexAt(line, vertexCount(line) >> 1);
+  return [lat, lon].map((degrees) => Math.floor(degrees / TILE_DEGREES) * TILE_DEGREES).join('_');
+}
+
+function boxColumns({ south, north, west, east }: Box): number[] {
+  return [south, north, west, east].map((degrees) => Math.round(degrees * UNITS_PER_DEGREE));
+}
+
+/** Builds a new data file, and reads what it has written so far. It has no journal: a file that did not finish is thrown away. */
+export class StoreWriter extends Store {
+  constructor(file: string) {
+    super(new Database(file));
+    this.db.unsafeMode();
+    this.db.exec(`
+      PRAGMA journal_mode = OFF; PRAGMA synchronous = OFF; PRAGMA cache_size = -${CACHE_KIB};
+      PRAGMA application_id = ${APPLICATION_ID}; PRAGMA user_version = ${FORMAT_VERSION};
+      BEGIN; ${TABLES}
+    `);
+  }
+
+  setMeta(key: string, value: unknown): void {
+    this.sql('INSERT OR REPLACE INTO meta VALUES (?, ?)').run(key, JSON.stringify(value));
+  }
+
+  addWay(way: Way, { zone, parentZone, riverLengthM }: WayPlacement): void {
+    const data = JSON.stringify(packWay(way));
+    this.sql('INSERT INTO ways VALUES (?, ?, ?, ?, ?)').run(
+      way.id,
+      zone,
+      parentZone,
+      Math.round(riverLengthM),
+      data,
+    );
+    const box = boxColumns(boxOfLine(way.line));
+    this.sql('INSERT INTO way_boxes VALUES (?, ?, ?, ?, ?)').run(way.id, box);
+    if (riverLengthM >= MAJOR_RIVER_M)
+      this.sql('INSERT INTO major_way_boxes VALUES (?, ?, ?, ?, ?)').run(way.id, box);
+  }
+
+  /** For stages that add to a way. Its line and rivers must stay as they are. */
+  updateWay(way: Way): void {
+    this.sql('UPDATE ways SET data = ? WHERE id = ?').run(JSON.stringify(packWay(way)), way.id);
+  }
+
+  addRiver({ river, stem, ways, tags }: RiverDraft): void {
+    const isSmall = ways.reduce((sum, way) => sum + vertexCount(way.line), 0) <= SINGLE_TILE_VERTICES;
+    const keys = ways.map((way) => bboxKeyOf(way.line)).sort();
+    const tiles = isSmall ? [keys[0]] : [...new Set(keys)];
+    for (const way of ways) {
+      this.sql('INSERT INTO river_ways VALUES (?, ?, ?)').run(
+        river.id,
+        isSmall ? keys[0] : bboxKeyOf(way.line),
+        way.id,
+      );
+    }
+    const outline =
+      tiles.length > 1 ? encodeLine(reduceLine(lineFromPath(stemPath(stem, ways)), OUTLINE_VERTICES)) : null;
+    const box = ways.map((way) => boxOfLine(way.line)).reduce(joinBoxes);
+    this.sql('INSERT INTO rivers (id, length_m, data, course, tags) VALUES (?, ?, ?, ?, ?)').run(
+      river.id,
+      Math.round(river.lengthM),
+      JSON.stringify({ ...river, tiles, box }),
+      JSON.stringify({ stem, outline } satisfies Course),
+      tags ? JSON.stringify(tags) : null,
+    );
+  }
+
+  updateRiver(id: string, change: Partial<Omit<RiverDraft['river'], 'id' | 'lengthM'>>): void {
+    const data = JSON.stringify({ ...this.river(id), ...change, hash: undefined });
+    this.sql('UPDATE rivers SET data = ? WHERE id = ?').run(data, id);
+  }
+
+  /** `wayIds` are the lines that run through it. */
+  addWater(water: Water, wayIds: Iterable<number>): void {
+    this.sql('INSERT INTO waters VALUES (?, ?)').run(water.id, JSON.stringify(packWater(water)));
+    this.sql('INSERT INTO water_boxes VALUES (?, ?, ?, ?, ?)').run(
+      water.id,
+      boxColumns(water.rings.map(boxOfLine).reduce(joinBoxes)),
+    );
+    for (const wayId of wayIds)
+      this.sql('INSERT OR IGNORE INTO way_waters VALUES (?, ?)').run(wayId, water.id);
+  }
+
+  /** Hashes every river, makes the file readable by `openStore`, and closes it. */
+  finish(info: Omit<DataInfo, 'dataVersion'>): void {
+    const version = createHash('sha1');
+    const rivers = this.sql('SELECT rowid, id, data, course FROM rivers').raw().iterate() as Iterable<
+      [number, string, string, string]
+    >;
+    for (const [rowid, id, data, course] of rivers) {
+      const hash = createHash('sha1')
+        .update([data, course, ...this.riverWayTexts(id)].join())
+        .digest('base64url')
+        .slice(0, HASH_LENGTH);
+      this.sql('UPDATE rivers SET hash = ? WHERE rowid = ?').run(hash, rowid);
+      version.update(hash);
+    }
+    this.setMeta('info', { ...info, dataVersion: version.digest('base64url').slice(0, HASH_LENGTH) });
+    this.db.exec(`${INDEXES} COMMIT;`);
+    this.close();
+  }
+}
