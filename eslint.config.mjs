@@ -33,7 +33,7 @@ function boundaries([folder, allowed]) {
     { group: ['**/packages/*/**', '**/apps/*/**'], message: 'Import a workspace by its name.' },
     ...(onPhone ? [{ group: ['node:*'], message: 'This code runs on the phone.' }] : []),
     ...(folder.startsWith('packages')
-      ? [{ group: ['react', 'react-native', 'expo*'], message: 'For the app only.' }]
+      ? [{ group: ['react', 'react-native', 'expo', 'expo-*'], message: 'For the app only.' }]
       : []),
   ];
   return {
