@@ -28,3 +28,11 @@ export function degreesText(degrees: number): string {
   const rounded = Math.round(degrees * 1e7) / 1e7;
   return rounded !== 0 && Math.abs(rounded) < 1e-6 ? rounded.toFixed(7) : String(rounded);
 }
+
+/** Undoes `escapeMarkup`, for a reader that leaves entities as they are. */
+export function unescapeMarkup(text: string): string {
+  return text.replace(
+    /&[#\w]+;/g,
+    (entity) => Object.keys(ENTITIES).find((key) => ENTITIES[key] === entity) ?? entity,
+  );
+}
