@@ -42,7 +42,8 @@ test('row 27: markup in a name stays text in the PDF and the image', () => {
 test('a long listing runs over pages and shows each row once', () => {
   const rows = Array.from({ length: 100 }, (_, index) => ({ lead: '1 km', text: `Weir ${index}` }));
   const pages = drawPages(report({ listings: [{ title: 'Landmarks', rows }] }));
-  expect(pages).toHaveLength(4);
+  // The summary, then 33 rows to a page.
+  expect(pages).toHaveLength(5);
   expect(pages.flatMap(({ svg }) => svg.match(/Weir \d+/g) ?? [])).toEqual(rows.map((row) => row.text));
 });
 
