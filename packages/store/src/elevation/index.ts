@@ -1,0 +1,4 @@
+export * from './direction';
+export * from './elevationAt';
+export * from './grid';
+export * from './seaLevel';
