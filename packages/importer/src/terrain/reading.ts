@@ -1,4 +1,4 @@
-import { ImportError } from './stage';
+import { ImportError } from '../stage';
 
 export function isUrl(name: string): boolean {
   return /^https?:\/\//i.test(name);
