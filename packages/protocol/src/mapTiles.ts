@@ -9,9 +9,7 @@ export const MAP_TILES = {
     borders: 'borders',
     /** Polygons: `kind` is `river` or `lake`; `name`. */
     water: 'water',
-    /** The lines that pins snap to: `kind`, `lengthKm` of the river, `name`, `name:<language>`. */
+    /** The lines that pins snap to: `kind`, `name`. */
     rivers: 'rivers',
-    /** Points: `name`, `rank` (0 is the largest city, 10 a hamlet). */
-    places: 'places',
   },
 } as const;

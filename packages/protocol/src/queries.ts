@@ -56,8 +56,6 @@ export const riverQuerySchema = z.discriminatedUnion('kind', [
     bboxKey: bboxKeySchema.optional(),
   }),
   z.object({ kind: z.literal('route'), from: stopSchema, to: stopSchema }),
-  z.object({ kind: z.literal('shores'), id: riverId, bboxKey: bboxKeySchema }),
-  z.object({ kind: z.literal('water'), id: z.number().int() }),
 ]);
 export type RiverQuery = z.infer<typeof riverQuerySchema>;
 
@@ -72,19 +70,3 @@ export type TileAddress = z.infer<typeof tileAddressSchema>;
 export function tilePath({ id, hash, bboxKey }: TileAddress): string {
   return `/rivers/${id}/${hash}/${bboxKey}`;
 }
-
-export const USAGE_EVENTS = [
-  'app_opened',
-  'measured',
-  'river_viewed',
-  'searched',
-  'saved',
-  'exported',
-  'free_used',
-  'purchased',
-  'kept_offline',
-] as const;
-export type UsageEvent = (typeof USAGE_EVENTS)[number];
-
-/** `POST /usage`. Strict, so that nothing else can ride along. */
-export const usageSchema = z.strictObject({ event: z.enum(USAGE_EVENTS) });

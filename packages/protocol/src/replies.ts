@@ -3,13 +3,12 @@ import {
   ELEVATION_SOURCES,
   HYDROLOGY_SOURCES,
   type Pin,
-  type Place,
   type River,
   type RiverLabel,
   WAY_KINDS,
 } from '@river-length/core';
 import { z } from 'zod';
-import { packedWaterSchema, packedWaySchema } from './packed';
+import { packedWaySchema } from './packed';
 import { latLonSchema } from './queries';
 
 export const boxSchema: z.ZodType<Box> = z.object({
@@ -34,12 +33,7 @@ export const riverSchema: z.ZodType<River> = labelSchema.extend({
   hash: z.string(),
   tiles: z.array(z.string()),
   box: boxSchema,
-  region: z.object({ countries: z.array(z.string()), near: z.string().nullable() }),
-  branches: z.array(labelSchema),
   allChannelsM: z.number(),
-  unmappedM: z.number(),
-  fromHeadwaterM: z.number().nullable(),
-  taggedLengthM: z.number().nullable(),
   complete: z.boolean(),
   overview: z.boolean(),
   directed: z.boolean(),
@@ -57,8 +51,6 @@ export const pinSchema: z.ZodType<Pin> = z.object({
   jumpM: z.number(),
   wayId: z.number(),
   river: labelSchema,
-  lakeId: z.number().nullable(),
-  staysOnLake: z.boolean().optional(),
 });
 
 export const tileSchema = z.object({
@@ -90,17 +82,11 @@ export const packSchema = z.object({
   snap: z
     .object({
       pin: pinSchema.nullable(),
-      /** Within this distance of the tap there is no other river. */
-      clearM: z.number(),
       outsideData: z.boolean(),
     })
     .optional(),
   /** For `route`, and one for each neighbour of an `around`. */
   routes: z.array(routeSchema).optional(),
-  /** For `relation`. */
-  course: courseSchema.optional(),
-  /** For `shores` and `water`. */
-  waters: z.array(packedWaterSchema).optional(),
 });
 export type Pack = z.infer<typeof packSchema>;
 
@@ -138,11 +124,6 @@ export const dataInfoSchema = z.object({
   credits: z.array(z.string()),
 });
 export type DataInfo = z.infer<typeof dataInfoSchema>;
-
-/** `GET /places?q=`. */
-export const placesSchema: z.ZodType<{ places: Place[] }> = z.object({
-  places: z.array(z.object({ name: z.string(), center: latLonSchema, country: z.string().optional() })),
-});
 
 /** `GET /elevation?lat=&lon=`. */
 export const elevationSchema = z.object({

@@ -10,14 +10,12 @@ export const MAJOR_RIVER_M = 20_000;
 /*
  * Boxes are in millionths of a degree. `data` columns hold the protocol's JSON.
  *
- * A zone is a set of ways tied together by loops; a way in no loop is a zone alone. Its id is that
- * of one of its ways. Zones form a tree for each connected network, so every walk between two ways
- * lies within the zones on the tree path between them.
+ * `network` is the id of one way in the same connected network: ways with different ones never meet.
  */
 export const TABLES = `
   CREATE TABLE meta (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
   CREATE TABLE ways (
-    id INTEGER PRIMARY KEY, zone INTEGER NOT NULL, parent_zone INTEGER,
+    id INTEGER PRIMARY KEY, network INTEGER NOT NULL,
     river_length_m INTEGER NOT NULL, data TEXT NOT NULL
   );
   CREATE VIRTUAL TABLE way_boxes USING rtree_i32 (id, south, north, west, east);
@@ -26,6 +24,7 @@ export const TABLES = `
     id TEXT NOT NULL UNIQUE, length_m INTEGER NOT NULL, hash TEXT NOT NULL DEFAULT '',
     data TEXT NOT NULL, course TEXT NOT NULL, tags TEXT
   );
+  CREATE TABLE river_names (name TEXT NOT NULL, river TEXT NOT NULL, PRIMARY KEY (name, river)) WITHOUT ROWID;
   CREATE TABLE river_ways (
     river TEXT NOT NULL, bbox_key TEXT NOT NULL, way INTEGER NOT NULL,
     PRIMARY KEY (river, bbox_key, way)
@@ -33,9 +32,4 @@ export const TABLES = `
   CREATE TABLE waters (id INTEGER PRIMARY KEY, data TEXT NOT NULL);
   CREATE VIRTUAL TABLE water_boxes USING rtree_i32 (id, south, north, west, east);
   CREATE TABLE way_waters (way INTEGER NOT NULL, water INTEGER NOT NULL, PRIMARY KEY (way, water)) WITHOUT ROWID;
-`;
-
-/** Built last, which is quicker than keeping them up row by row. */
-export const INDEXES = `
-  CREATE INDEX ways_by_zone ON ways (zone) WHERE zone <> id;
 `;

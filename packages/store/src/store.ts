@@ -5,6 +5,7 @@ import {
   UNITS_PER_DEGREE,
   type Water,
   type Way,
+  foldName,
   boxAround,
   nearestOnLine,
   searchBoxes,
@@ -26,7 +27,7 @@ function overlapParameters({ south, west, north, east }: Box): number[] {
   return [north, south, east, west].map((degrees) => Math.round(degrees * UNITS_PER_DEGREE));
 }
 
-function parseWay(data: string): Way {
+export function parseWay(data: string): Way {
   return unpackWay(JSON.parse(data) as PackedWay);
 }
 
@@ -87,6 +88,40 @@ export class Store {
     return this.waysIn(boxAround(point, radiusM)).filter((way) => nearestOnLine(way.line, point, radiusM));
   }
 
+  networkOf(wayId: number): number {
+    return this.column<number>('SELECT network FROM ways WHERE id = ?', wayId)[0];
+  }
+
+  networkWayTexts(network: number, box: Box): string[] {
+    return this.inBox(
+      'SELECT data FROM way_boxes b CROSS JOIN ways w ON w.id = b.id WHERE network = ? AND',
+      box,
+      network,
+    );
+  }
+
+  waysThrough(water: Water, box: Box): Way[] {
+    const select = `SELECT data FROM way_boxes b CROSS JOIN way_waters t ON t.way = b.id
+      CROSS JOIN ways w ON w.id = b.id WHERE t.water = ? AND`;
+    return this.inBox<string>(select, box, water.id).map(parseWay);
+  }
+
+  /** The rivers with this name in any language, whatever its case and accents; longest first. */
+  riverIdsNamed(name: string, limit: number): string[] {
+    const select =
+      'SELECT id FROM river_names JOIN rivers ON id = river WHERE name = ? ORDER BY length_m DESC LIMIT ?';
+    return this.column(select, foldName(name), limit);
+  }
+
+  /** The tile of a river that holds a way. */
+  bboxKeyOf(riverId: string, wayId: number): string {
+    return this.column<string>(
+      'SELECT bbox_key FROM river_ways WHERE river = ? AND way = ?',
+      riverId,
+      wayId,
+    )[0];
+  }
+
   river(id: string): River | null {
     const row = this.sql('SELECT hash, data FROM rivers WHERE id = ?').get(id) as
       { hash: string; data: string } | undefined;
@@ -125,10 +160,6 @@ export class Store {
       riverId,
       bboxKey,
     ).map((data) => JSON.parse(data) as PackedWay);
-  }
-
-  packedWater(id: number): PackedWater | null {
-    return this.json<PackedWater>('SELECT data FROM waters WHERE id = ?', id);
   }
 
   watersIn(box: Box): Water[] {

@@ -8,6 +8,7 @@ import {
   type Water,
   type Way,
   boxOfLine,
+  foldName,
   joinBoxes,
   lineFromPath,
   reduceLine,
@@ -17,7 +18,7 @@ import {
 } from '@river-length/core';
 import { type Course, type DataInfo, encodeLine, packWater, packWay } from '@river-length/protocol';
 import Database from 'better-sqlite3';
-import { APPLICATION_ID, FORMAT_VERSION, INDEXES, MAJOR_RIVER_M, TABLES } from './schema';
+import { APPLICATION_ID, FORMAT_VERSION, MAJOR_RIVER_M, TABLES } from './schema';
 import { Store } from './store';
 
 const TILE_DEGREES = 2;
@@ -28,9 +29,8 @@ const HASH_LENGTH = 16;
 const CACHE_KIB = 256 * 1024;
 
 export interface WayPlacement {
-  /** See `TABLES`. Every way of a zone gives the same parent; a network's root zone has none. */
-  zone: number;
-  parentZone: number | null;
+  /** See `TABLES`. */
+  network: number;
   /** The length of the longest river that the way belongs to. */
   riverLengthM: number;
 }
@@ -68,15 +68,9 @@ export class StoreWriter extends Store {
     this.sql('INSERT OR REPLACE INTO meta VALUES (?, ?)').run(key, JSON.stringify(value));
   }
 
-  addWay(way: Way, { zone, parentZone, riverLengthM }: WayPlacement): void {
+  addWay(way: Way, { network, riverLengthM }: WayPlacement): void {
     const data = JSON.stringify(packWay(way));
-    this.sql('INSERT INTO ways VALUES (?, ?, ?, ?, ?)').run(
-      way.id,
-      zone,
-      parentZone,
-      Math.round(riverLengthM),
-      data,
-    );
+    this.sql('INSERT INTO ways VALUES (?, ?, ?, ?)').run(way.id, network, Math.round(riverLengthM), data);
     const box = boxColumns(boxOfLine(way.line));
     this.sql('INSERT INTO way_boxes VALUES (?, ?, ?, ?, ?)').run(way.id, box);
     if (riverLengthM >= MAJOR_RIVER_M)
@@ -98,6 +92,9 @@ export class StoreWriter extends Store {
         isSmall ? keys[0] : bboxKeyOf(way.line),
         way.id,
       );
+    }
+    for (const name of [river.name, ...Object.values(river.names)]) {
+      if (name) this.sql('INSERT OR IGNORE INTO river_names VALUES (?, ?)').run(foldName(name), river.id);
     }
     const outline =
       tiles.length > 1 ? encodeLine(reduceLine(lineFromPath(stemPath(stem, ways)), OUTLINE_VERTICES)) : null;
@@ -142,7 +139,7 @@ export class StoreWriter extends Store {
       version.update(hash);
     }
     this.setMeta('info', { ...info, dataVersion: version.digest('base64url').slice(0, HASH_LENGTH) });
-    this.db.exec(`${INDEXES} COMMIT;`);
+    this.db.exec('COMMIT');
     this.close();
   }
 }

@@ -12,10 +12,6 @@ export interface Pin {
   wayId: number;
   /** The innermost river of that way. */
   river: RiverLabel;
-  /** The lake that the tap is in, if it is in one. */
-  lakeId: number | null;
-  /** Set by the user, for a pin with a lake: the walk starts from the tap, over the water. */
-  staysOnLake?: boolean;
 }
 
 export type Direction = 'downstream' | 'upstream' | 'unknown';

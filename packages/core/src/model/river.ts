@@ -25,13 +25,6 @@ export interface HydrologyFigure {
   source: HydrologySourceId;
 }
 
-export interface Region {
-  /** ISO 3166-1 alpha-2, from source to mouth. */
-  countries: string[];
-  /** A nearby town, which tells namesakes apart. */
-  near: string | null;
-}
-
 export interface River extends RiverLabel {
   kind: WayKind;
   /** Of its ways and figures: an unchanged river keeps it through a new import. */
@@ -39,16 +32,7 @@ export interface River extends RiverLabel {
   /** The `bboxKey` of each of its tiles. */
   tiles: string[];
   box: Box;
-  region: Region;
-  /** Named rivers inside it, such as the Waal in the Rhine. */
-  branches: RiverLabel[];
   allChannelsM: number;
-  /** The part of the main stem that the import drew. */
-  unmappedM: number;
-  /** From the farthest headwater to the mouth, where the river begins at a confluence. */
-  fromHeadwaterM: number | null;
-  /** Its own `distance` or `length` tag, when the stem is far shorter. */
-  taggedLengthM: number | null;
   /** Without it, `lengthM` is a mapped length and the ends are not source and mouth. */
   complete: boolean;
   /** From the world overview: lengths are lower bounds. */

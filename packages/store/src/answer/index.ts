@@ -1,1 +1,2 @@
-export {};
+export * from './elements';
+export * from './pack';

@@ -1,4 +1,3 @@
-import type { CachedWater } from '@river-length/client';
 import type { LatLon, Series } from '@river-length/core';
 
 export interface Figure {
@@ -29,7 +28,7 @@ export interface Report {
   credit: string;
   path: readonly LatLon[];
   lengthM: number;
-  water: CachedWater;
+  water: { lines: LatLon[][]; shores: LatLon[][][] };
   marks: Mark[];
   stageEnds: LatLon[];
   profile: Series<string>[];

@@ -1,0 +1,57 @@
+import { Command, InvalidArgumentError, Option } from 'commander';
+import type { ImportFlags } from './commands/import';
+import type { MeasureFlags } from './commands/measure';
+import type { ServeFlags } from './commands/serve';
+
+const collect = (value: string, earlier: string[] = []): string[] => [...earlier, value];
+
+function parsePort(text: string): number {
+  if (!/^\d+$/.test(text) || Number(text) > 65_535)
+    throw new InvalidArgumentError('A port is a number from 0 to 65535.');
+  return Number(text);
+}
+
+// Each command loads its own code, so that `measure` does not wait for the importer or the server.
+const program = new Command('river-length').description('Measure rivers along the channel.');
+
+program
+  .command('import')
+  .description('turn OpenStreetMap data into a data file')
+  .argument('<source...>', '.osm.pbf, Overpass JSON or OSM-tagged GeoJSON files')
+  .option('--out <file>', 'the data file to write', 'rivers.db')
+  .option('--terrain <file|dir>', 'SRTM .hgt tiles, zipped or not', collect)
+  .option('--gauges <csv>', 'a table of gauges with discharge or basin area', collect)
+  .addOption(new Option('--overview').hideHelp())
+  .action(async (sources: string[], flags: ImportFlags) =>
+    (await import('./commands/import')).runImport(sources, flags),
+  );
+
+program
+  .command('serve')
+  .description('serve a data file over HTTP')
+  .option('--db <file>', 'the data file (default: the world overview)')
+  .option('--port <n>', 'the port', parsePort, Number(process.env.PORT ?? 8080))
+  .option('--host <h>', 'the address to listen on', '127.0.0.1')
+  .option('--web', 'also serve the web app')
+  .option('--fallback <url>', 'the second server, for the web app')
+  .action(async (flags: ServeFlags) => (await import('./commands/serve')).runServe(flags));
+
+program
+  .command('measure')
+  .description('measure the channel between two points')
+  .argument('<a>', 'coordinates or a map link')
+  .argument('<b>', 'coordinates or a map link')
+  .addOption(new Option('--db <file>', 'the data file (default: the world overview)').conflicts('server'))
+  .option('--server <url>', 'a server to ask; repeat it for a fallback', collect)
+  .option('--language <code>', 'for hemisphere letters and river names', 'en')
+  .addOption(new Option('--format <format>').choices(['text', 'json', 'gpx', 'kml']).default('text'))
+  .action(async (a: string, b: string, flags: MeasureFlags) =>
+    (await import('./commands/measure')).runMeasure(a, b, flags),
+  );
+
+// A leading space keeps "-22.9, -43.1" from being read as an option.
+const args = process.argv.slice(2).map((arg) => (/^-[\d.]/.test(arg) ? ` ${arg}` : arg));
+program.parseAsync(args, { from: 'user' }).catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

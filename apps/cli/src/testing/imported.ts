@@ -1,0 +1,41 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { type Backend, createRiverClient } from '@river-length/client';
+import type { LatLon } from '@river-length/core';
+import { type ImportOptions, importRivers } from '@river-length/importer';
+import { openStore } from '@river-length/store';
+import { fileBackend } from '../fileBackend';
+import { ASSETS_DIR } from '../paths';
+
+export const scratch = mkdtempSync(join(tmpdir(), 'river-length-'));
+afterAll(() => rmSync(scratch, { recursive: true, force: true }));
+let count = 0;
+
+export function saved(content: string | Uint8Array) {
+  const file = join(scratch, `source-${count++}`);
+  writeFileSync(file, content);
+  return file;
+}
+
+export async function measureOn(backend: Backend, a: LatLon, b: LatLon, fingerM?: number) {
+  const client = createRiverClient({ backend, loadsWholeRivers: false });
+  const from = await client.snap(a, { fingerM });
+  return client.measure(from, await client.snap(b, { neighbour: from, fingerM }));
+}
+
+export async function imported(sources: string[], more: Partial<ImportOptions> = {}) {
+  const out = join(scratch, `${count++}.db`);
+  const summary = await importRivers({ sources, out, assetsDir: ASSETS_DIR, ...more });
+  const store = openStore(out);
+  const backend = fileBackend(store);
+  return {
+    out,
+    summary,
+    store,
+    backend,
+    measure: (a: LatLon, b: LatLon, fingerM?: number) => measureOn(backend, a, b, fingerM),
+  };
+}
+
+export const drawn = (...elements: object[]) => imported([saved(JSON.stringify({ elements }))]);

@@ -1,0 +1,9 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ResultSheet } from '../src/features/result/ResultSheet';
+import { useDraft } from '../src/services/services';
+
+export default function ResultRoute(): ReactElement {
+  const { section, status } = useDraft();
+  return section ? <ResultSheet section={section} isStale={status !== 'done'} /> : <Redirect href="/" />;
+}

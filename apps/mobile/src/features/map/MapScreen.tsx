@@ -1,0 +1,102 @@
+import { OSM_CREDIT, boxOfPath } from '@river-length/core';
+import { type DataInfo, MAP_TILES } from '@river-length/protocol';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MapView } from '../../map/MapView';
+import { routeShape } from '../../map/layers';
+import type { MapViewProps } from '../../map/mapView.types';
+import { useDraft, useServices } from '../../services/services';
+import { Button } from '../../ui/Button';
+import { GUTTER, PANEL_WIDTH, useIsWide, useTheme } from '../../ui/theme';
+import { PIN_NAMES } from '../draft/draftStore';
+import { Hint } from './Hint';
+
+const FRAME_MARGIN = 48;
+/** Room for the hint above a route, and for Clear below it. */
+const CONTROLS_HEIGHT = 90;
+
+/** The home screen. `children` is the route's sheet, which lies over the live map. */
+export function MapScreen({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation('map');
+  const { servers } = useServices();
+  const draft = useDraft();
+  const { section } = draft;
+  const theme = useTheme();
+  const isWide = useIsWide();
+  const safe = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const [info, setInfo] = useState<DataInfo | null>(null);
+  const [frame, setFrame] = useState<MapViewProps['frame']>(null);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const hasSheet = section !== null && sheetHeight > 0;
+  const insets = {
+    ...safe,
+    left: safe.left + (isWide && hasSheet ? PANEL_WIDTH + GUTTER : 0),
+    bottom: !isWide && hasSheet ? sheetHeight : safe.bottom,
+  };
+
+  const pins = PIN_NAMES.flatMap((name) => {
+    const point = draft.touches[name]?.point ?? draft.pins[name]?.point;
+    return point
+      ? [{ name, label: t('pin', { pin: name }), point, pending: draft.touches[name] !== undefined }]
+      : [];
+  });
+
+  const fit = useEffectEvent((opening: boolean): void => {
+    const box = opening ? pins.length === 0 && info?.box : section && boxOfPath(section.pathCoords);
+    const padding = {
+      top: insets.top + CONTROLS_HEIGHT,
+      right: insets.right + FRAME_MARGIN,
+      bottom: Math.min(height / 2, insets.bottom + CONTROLS_HEIGHT),
+      left: insets.left + FRAME_MARGIN,
+    };
+    if (box) setFrame({ box, padding, opening });
+  });
+  // Without it the map opens on the world, and measuring reports the failure.
+  useEffect(() => void servers.info().then(setInfo, () => undefined), [servers]);
+  useEffect(() => fit(true), [info]);
+  // Only when the sheet opens: a map that moved after each drag would fight the finger.
+  useEffect(() => void (hasSheet && fit(false)), [hasSheet]);
+  const route = useMemo(() => routeShape(section), [section]);
+
+  const sides = { left: insets.left + GUTTER, right: insets.right + GUTTER };
+  return (
+    <View style={[styles.screen, { backgroundColor: theme.land }]}>
+      <MapView
+        tileUrl={servers.activeUrl() + MAP_TILES.path}
+        route={route}
+        pins={pins}
+        frame={frame}
+        insets={insets}
+        credit={info?.credits.join(' · ') ?? OSM_CREDIT}
+        onTap={draft.tap}
+        onDrag={draft.drag}
+      />
+      <View style={[styles.overlay, sides, { top: safe.top + GUTTER }]}>
+        <Hint />
+      </View>
+      <View style={[styles.overlay, { right: sides.right, bottom: insets.bottom + GUTTER }]}>
+        {pins.length > 0 && <Button floating label={t('clear')} icon="clear" onPress={draft.clear} />}
+        {draft.cleared && <Button floating label={t('undo')} icon="undo" onPress={draft.undoClear} />}
+      </View>
+      <View
+        onLayout={({ nativeEvent }) => setSheetHeight(nativeEvent.layout.height)}
+        style={[
+          styles.overlay,
+          isWide ? { ...styles.panel, top: safe.top + GUTTER, left: safe.left + GUTTER } : styles.dock,
+        ]}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  overlay: { position: 'absolute', pointerEvents: 'box-none' },
+  panel: { width: PANEL_WIDTH, maxHeight: '92%' },
+  dock: { left: 0, right: 0, bottom: 0, maxHeight: '75%' },
+});

@@ -1,0 +1,82 @@
+import {
+  type Box,
+  Network,
+  type Pin,
+  type RiverLabel,
+  type SnapSource,
+  type Walk,
+  type Way,
+  type findWalk,
+  indexWays,
+  withJoints,
+} from '@river-length/core';
+import type { Piece } from './cache';
+
+/** A set of cached pieces, ready to be snapped to and walked. */
+export class Waters implements SnapSource {
+  private readonly labels = new Map<string, RiverLabel>();
+  private readonly ways: Way[];
+  private network?: Network;
+  private index?: (box: Box) => Way[];
+
+  constructor(readonly pieces: readonly Piece[]) {
+    const byId = new Map<number, Way>();
+    for (const { tile, ways } of pieces) {
+      if (tile) this.labels.set(tile.river.id, tile.river);
+      for (const way of ways) {
+        byId.set(way.id, way);
+        if (!tile)
+          this.labels.set(way.riverIds[0], {
+            id: way.riverIds[0],
+            name: way.name,
+            names: {},
+            lengthM: 0,
+            flowsInto: null,
+          });
+      }
+    }
+    this.ways = [...byId.values()];
+  }
+
+  waysIn(box: Box): Way[] {
+    // A pin names its river, so a way whose own river is not loaded takes none.
+    this.index ??= indexWays(this.ways.filter((way) => this.labels.has(way.riverIds[0])));
+    return this.index(box);
+  }
+
+  /** Shores stay on the server, which snaps every tap that is not on a cached line. */
+  watersIn(): [] {
+    return [];
+  }
+
+  waysThrough(): [] {
+    return [];
+  }
+
+  river(id: string): RiverLabel | null {
+    return this.labels.get(id) ?? null;
+  }
+
+  /** Undefined when a pin is not on these ways, which proves nothing. */
+  walk(from: Pin, to: Pin, find: typeof findWalk): Walk | null | undefined {
+    const network = (this.network ??= new Network(
+      this.pieces.some(({ tile }) => !tile) ? withJoints(this.ways) : this.ways,
+    ));
+    const [start, end] = [from, to].map((pin) => network.locate(pin.wayId, pin.point));
+    return start && end ? find(network, start, end) : undefined;
+  }
+}
+
+const REMEMBERED_SETS = 8;
+
+/** Returns a maker of `Waters` that builds each set of pieces once. */
+export function rememberWaters(): (pieces: readonly Piece[]) => Waters {
+  let recent: Waters[] = [];
+  return (pieces) => {
+    const isSame = (known: Waters): boolean =>
+      known.pieces.length === pieces.length && known.pieces.every((piece, index) => piece === pieces[index]);
+    const waters = recent.find(isSame) ?? new Waters(pieces);
+    recent = [waters, ...recent.filter((known) => known !== waters)].slice(0, REMEMBERED_SETS);
+    return waters;
+  };
+}

@@ -1,0 +1,71 @@
+import type { StemPiece } from '../model/river';
+import { type Way, WayFlag } from '../model/way';
+import { type Graph, buildGraph } from './graph';
+import { PathFinder } from './pathFinder';
+
+const SIDE_STREAM_COST = 5;
+const AGAINST_FLOW_COST = 20;
+/** Bounds the searches for a river with hundreds of loose ends. */
+const MOST_SOURCES = 64;
+
+export interface MainStem {
+  stem: StemPiece[];
+  lengthM: number;
+}
+
+function isSideStream(graph: Graph, arc: number): boolean {
+  return (graph.ways[graph.edgeWay[arc >> 1]].flags & WayFlag.sideStream) !== 0;
+}
+
+/** The nodes where every arc leaves as drawn (`parity` 0: sources) or against it (1: outlets). */
+function looseEnds({ nodeCount, firstArc, nodeArcs }: Graph, parity: number): number[] {
+  const ends: number[] = [];
+  for (let node = 0; node < nodeCount; node++) {
+    const arcs = nodeArcs.subarray(firstArc[node], firstArc[node + 1]);
+    if (arcs.length > 0 && arcs.every((arc) => (arc & 1) === parity)) ends.push(node);
+  }
+  return ends;
+}
+
+function piecesOf({ ways, edgeWay, arcVertex }: Graph, arcs: readonly number[]): StemPiece[] {
+  const stem: StemPiece[] = [];
+  for (const arc of arcs) {
+    const { id } = ways[edgeWay[arc >> 1]];
+    const last = stem[stem.length - 1];
+    if (last?.[0] === id && last[2] === arcVertex[arc]) last[2] = arcVertex[arc ^ 1];
+    else stem.push([id, arcVertex[arc], arcVertex[arc ^ 1]]);
+  }
+  return stem;
+}
+
+/** The cheapest walk from a source to an outlet, for the pair with the most length outside side streams. */
+export function mainStem(ways: readonly Way[]): MainStem {
+  const graph = buildGraph(ways);
+  const arcCosts = Float64Array.from(
+    graph.arcNode,
+    (_, arc) =>
+      graph.edgeLengthM[arc >> 1] *
+      (isSideStream(graph, arc) ? SIDE_STREAM_COST : 1) *
+      (arc & 1 ? AGAINST_FLOW_COST : 1),
+  );
+  const finder = new PathFinder(graph);
+  const outlets = looseEnds(graph, 1);
+  // A ring has no ends: it is its own stem.
+  let best = Array.from({ length: graph.wayEdges[1] }, (_, edge) => 2 * edge);
+  let bestM = -Infinity;
+  for (const node of looseEnds(graph, 0).slice(0, MOST_SOURCES)) {
+    finder.run(arcCosts, [{ node, cost: 0 }]);
+    for (const outlet of outlets.filter((end) => finder.costs[end] < Infinity)) {
+      const arcs = finder.arcsTo(outlet);
+      const mainM = arcs.reduce(
+        (sum, arc) => sum + graph.edgeLengthM[arc >> 1] * (isSideStream(graph, arc) ? 1e-6 : 1),
+        0,
+      );
+      if (mainM > bestM) [best, bestM] = [arcs, mainM];
+    }
+  }
+  return {
+    stem: piecesOf(graph, best),
+    lengthM: best.reduce((sum, arc) => sum + graph.edgeLengthM[arc >> 1], 0),
+  };
+}

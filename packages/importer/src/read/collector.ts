@@ -1,0 +1,97 @@
+import { createHash } from 'node:crypto';
+import { type LatLon, type Line, UNITS_PER_DEGREE, lineFromPath } from '@river-length/core';
+import type { Report, Tags } from '../stage';
+import { assembleRings } from './rings';
+import type { StagingFile } from './staging';
+import { isRiverRelation, keptTags, lineKind, waterKind, wayFlags } from './tagPolicy';
+
+/** Null where the source lacks the node. */
+export type Points = readonly (LatLon | null | undefined)[];
+
+export interface Member {
+  wayId: number;
+  role: string;
+  /** Its geometry, where the source has it and it is not read as a tagged way of its own. */
+  points?: Points;
+}
+
+/** For what has no OSM id: the same geometry gets the same id in every import. */
+export function idFromGeometry(geometry: unknown): number {
+  return -createHash('sha1').update(JSON.stringify(geometry)).digest().readUIntBE(0, 6);
+}
+
+function isOnGlobe(point: Points[number]): point is LatLon {
+  return (
+    typeof point?.lat === 'number' &&
+    typeof point.lon === 'number' &&
+    Math.abs(point.lat) <= 90 &&
+    Math.abs(point.lon) <= 180
+  );
+}
+
+/** The unbroken runs of a way: a missing node is never bridged by a straight line. */
+function runsOf(points: Points): Line[] {
+  const runs: LatLon[][] = [[]];
+  const same = (first: number, second: number): boolean =>
+    Math.round(first * UNITS_PER_DEGREE) === Math.round(second * UNITS_PER_DEGREE);
+  for (const point of points) {
+    const run = runs[runs.length - 1];
+    const last = run[run.length - 1];
+    if (!isOnGlobe(point)) runs.push([]);
+    else if (!last || !same(last.lat, point.lat) || !same(last.lon, point.lon)) run.push(point);
+  }
+  return runs.filter((run) => run.length > 1).map(lineFromPath);
+}
+
+/** Takes OSM elements from any reader, and stages those that are water. */
+export class Collector {
+  constructor(
+    readonly staging: StagingFile,
+    readonly report: Report,
+  ) {}
+
+  way(id: number, tags: Tags, points: Points, inherited: boolean = false): void {
+    const kind = lineKind(tags);
+    if (!kind) return this.area(2 * id, `w${id}`, tags, [points]);
+    const runs = runsOf(tags.flow_direction === 'backward' ? points.toReversed() : points);
+    if (runs.length === 0) this.report.skipped('line with fewer than two valid points', `w${id}`);
+    runs.forEach((line, index) => {
+      const way = {
+        id: index === 0 ? id : idFromGeometry(line),
+        kind,
+        flags: wayFlags(tags),
+        tags: keptTags(tags),
+        line,
+      };
+      this.staging.addWay(way, inherited);
+    });
+  }
+
+  relation(id: number, tags: Tags, members: readonly Member[]): void {
+    if (!isRiverRelation(tags))
+      return this.area(
+        2 * id + 1,
+        `r${id}`,
+        tags,
+        members.map(({ points }) => points ?? [null]),
+      );
+    const own = members.filter(({ role }) => role !== 'tributary' && role !== 'riverbank');
+    this.staging.addRelation({
+      id,
+      tags: keptTags(tags),
+      members: own.map(({ wayId, role }) => ({ wayId, role })),
+    });
+    const handedDown = { waterway: lineKind(tags) ?? 'river', name: tags.name ?? '' };
+    for (const { wayId, points } of own) if (points) this.way(wayId, handedDown, points, true);
+  }
+
+  area(id: number, label: string, tags: Tags, pieces: readonly Points[]): void {
+    const kind = waterKind(tags);
+    if (!kind) return;
+    const rings = pieces.every((piece) => piece.every(isOnGlobe))
+      ? assembleRings(pieces as LatLon[][])
+      : null;
+    if (rings) this.staging.addWater({ id, kind, name: tags.name ?? null, rings });
+    else this.report.skipped('shore that does not close', label);
+  }
+}

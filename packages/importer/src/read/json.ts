@@ -1,0 +1,111 @@
+import { z } from 'zod';
+import type { Tags } from '../stage';
+import { type Collector, type Points, idFromGeometry } from './collector';
+
+const points = z.array(z.object({ lat: z.number(), lon: z.number() }).nullable()).optional();
+const elementSchema = z.object({
+  type: z.string(),
+  id: z.number().int(),
+  lat: z.number().optional(),
+  lon: z.number().optional(),
+  tags: z.record(z.string(), z.unknown()).optional(),
+  nodes: z.array(z.number()).optional(),
+  geometry: points,
+  members: z
+    .array(
+      z.object({ type: z.string(), ref: z.number().int(), role: z.string().default(''), geometry: points }),
+    )
+    .optional(),
+});
+
+const path = z.array(z.array(z.number()).min(2));
+const featureSchema = z.object({
+  id: z.unknown().optional(),
+  properties: z.record(z.string(), z.unknown()).nullish(),
+  geometry: z.discriminatedUnion('type', [
+    z.object({ type: z.enum(['Point', 'MultiPoint']) }),
+    z.object({ type: z.literal('LineString'), coordinates: path }),
+    z.object({ type: z.literal('MultiLineString'), coordinates: z.array(path) }),
+    z.object({ type: z.literal('Polygon'), coordinates: z.array(path) }),
+    z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(z.array(path)) }),
+  ]),
+});
+
+function tagsOf(properties: object | undefined): Tags {
+  const plain = Object.entries(properties ?? {}).filter(
+    ([, value]) => typeof value === 'string' || typeof value === 'number',
+  );
+  return Object.fromEntries(plain.map(([key, value]) => [key, String(value)]));
+}
+
+function valid<Value>(items: readonly unknown[], schema: z.ZodType<Value>, collector: Collector): Value[] {
+  return items.flatMap((item, index) => {
+    const parsed = schema.safeParse(item);
+    if (!parsed.success) collector.report.skipped('malformed element', `#${index + 1}`);
+    return parsed.success ? [parsed.data] : [];
+  });
+}
+
+function readOverpass(items: readonly unknown[], collector: Collector): void {
+  const elements = valid(items, elementSchema, collector);
+  const nodes = new Map(
+    elements.flatMap(({ type, id, lat, lon }) =>
+      type === 'node' && lat !== undefined && lon !== undefined ? [[id, { lat, lon }]] : [],
+    ),
+  );
+  const wayPoints = new Map<number, Points>();
+  const tagged = new Set<number>();
+  for (const { id, tags, geometry, nodes: refs = [] } of elements.filter(({ type }) => type === 'way')) {
+    const found = geometry ?? refs.map((ref) => nodes.get(ref));
+    wayPoints.set(id, found);
+    if (tags) tagged.add(id);
+    collector.way(id, tagsOf(tags), found);
+  }
+  for (const { id, tags, members = [] } of elements.filter(({ type }) => type === 'relation')) {
+    const needsPoints = (ref: number): boolean => tags?.type === 'multipolygon' || !tagged.has(ref);
+    const ways = members.filter(({ type }) => type === 'way');
+    collector.relation(
+      id,
+      tagsOf(tags),
+      ways.map(({ ref, role, geometry }) => ({
+        wayId: ref,
+        role,
+        points: needsPoints(ref) ? (geometry ?? wayPoints.get(ref)) : undefined,
+      })),
+    );
+  }
+}
+
+function readGeoJson(items: readonly unknown[], collector: Collector): void {
+  const pointsOf = (positions: number[][]): Points => positions.map(([lon, lat]) => ({ lat, lon }));
+  for (const { id, properties, geometry } of valid(items, featureSchema, collector)) {
+    if (!('coordinates' in geometry)) continue;
+    const tags = { ...tagsOf(properties ?? undefined), ...tagsOf(properties?.tags as object | undefined) };
+    // A bare feature number is only a row number, and would clash between files.
+    const osmId =
+      /^w(?:ay\/)?(\d+)$/.exec(String(tags['@id'] ?? id ?? tags.id))?.[1] ??
+      /^\d+$/.exec(tags.osm_id ?? '')?.[0];
+    if (geometry.type === 'LineString') {
+      collector.way(
+        osmId ? Number(osmId) : idFromGeometry(geometry.coordinates),
+        tags,
+        pointsOf(geometry.coordinates),
+      );
+    } else if (geometry.type === 'MultiLineString') {
+      for (const part of geometry.coordinates) collector.way(idFromGeometry(part), tags, pointsOf(part));
+    } else {
+      const rings = geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat();
+      collector.area(idFromGeometry(rings), String(id ?? tags.name ?? 'polygon'), tags, rings.map(pointsOf));
+    }
+  }
+}
+
+/** Reads Overpass JSON or OSM-tagged GeoJSON. */
+export function readJson(bytes: Uint8Array, collector: Collector): void {
+  const document = JSON.parse(new TextDecoder().decode(bytes)) as Record<string, unknown> | null;
+  if (document?.remark) throw new Error(`Overpass reported a failure: ${String(document.remark)}`);
+  if (Array.isArray(document?.elements)) readOverpass(document.elements, collector);
+  else if (Array.isArray(document?.features)) readGeoJson(document.features, collector);
+  else if (document?.type === 'Feature') readGeoJson([document], collector);
+  else throw new Error('it is JSON, but neither an Overpass reply nor GeoJSON');
+}

@@ -1,0 +1,60 @@
+import { type Water, WayFlag, type WayKind } from '@river-length/core';
+import type { Tags } from '../stage';
+
+/** An allow-list: `waterway=*` also holds dams, docks and areas. */
+const LINE_KINDS: ReadonlySet<string> = new Set<WayKind>([
+  'river',
+  'stream',
+  'canal',
+  'tidal_channel',
+  'flowline',
+  'ditch',
+  'drain',
+  'pressurised',
+  'link',
+  'fairway',
+]);
+const FLOWING_WATERS: ReadonlySet<string> = new Set(['river', 'canal', 'stream', 'rapids', 'lock']);
+const STILL_WATERS: ReadonlySet<string> = new Set(['lake', 'reservoir', 'lagoon', 'oxbow', 'pond']);
+const KEPT_KEYS =
+  /^(name(:[\w-]+)?|waterway|wikidata|discharge|flow_rate|basin|basin_size|basin:area|catchment_area)$/;
+
+export function lineKind(tags: Tags): WayKind | null {
+  return LINE_KINDS.has(tags.waterway) && tags.area !== 'yes' ? (tags.waterway as WayKind) : null;
+}
+
+export function waterKind(tags: Tags): Water['kind'] | null {
+  if (tags.waterway === 'riverbank') return 'river';
+  if (tags.landuse === 'reservoir') return 'lake';
+  if (tags.natural !== 'water') return null;
+  return FLOWING_WATERS.has(tags.water)
+    ? 'river'
+    : !tags.water || STILL_WATERS.has(tags.water)
+      ? 'lake'
+      : null;
+}
+
+export function isRiverRelation(tags: Tags): boolean {
+  return tags.type === 'waterway' || (lineKind(tags) !== null && tags.type !== 'multipolygon');
+}
+
+/** Values decide, not keys: `intermittent=no` is common. */
+function isSet(value: string | undefined): boolean {
+  return value !== undefined && value !== 'no';
+}
+
+export function wayFlags(tags: Tags): number {
+  return (
+    (isSet(tags.tidal) ? WayFlag.tidal : 0) |
+    (isSet(tags.tunnel) ? WayFlag.covered : 0) |
+    (isSet(tags.intermittent) ? WayFlag.intermittent : 0) |
+    (['no', 'private'].includes(tags.canoe ?? tags.boat) ? WayFlag.closedToCanoes : 0) |
+    (['both', 'unknown'].includes(tags.flow_direction) ? WayFlag.noDirection : 0)
+  );
+}
+
+export function keptTags(tags: Tags): Tags {
+  return Object.fromEntries(
+    Object.entries(tags).filter(([key, value]) => KEPT_KEYS.test(key) && value.trim() !== ''),
+  );
+}

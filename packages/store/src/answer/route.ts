@@ -1,0 +1,53 @@
+import {
+  Network,
+  ONE_DIRECTION_SLACK,
+  type Walk,
+  type Way,
+  anyWalk,
+  boxAround,
+  findWalk,
+  haversineM,
+  sharedRiverId,
+  walkLengthM,
+  walkOnRiver,
+} from '@river-length/core';
+import type { Stop } from '@river-length/protocol';
+import { type Store, parseWay } from '../store';
+
+const FIRST_MARGIN_M = 2000;
+const HALF_GLOBE_M = 20_100_000;
+/** Bounds the time that one request can take. */
+const MOST_WAYS = 100_000;
+
+/** A query that the data cannot answer; it is never proof of "different rivers". */
+export class Unanswerable extends Error {}
+
+function walker(ways: Way[], from: Stop, to: Stop): (find: typeof findWalk) => Walk | null {
+  const network = new Network(ways);
+  const [start, end] = [from, to].map((stop) => network.locate(stop.wayId, stop));
+  if (!start || !end) throw new Unanswerable('A pin is not on a way of this data');
+  return (find) => find(network, start, end);
+}
+
+/** The walk between two pins, or null with proof that they are on different rivers. */
+export function route(store: Store, from: Stop, to: Stop): Walk | null {
+  const [start, end] = [store.way(from.wayId), store.way(to.wayId)];
+  if (!start || !end) throw new Unanswerable('A pin is not on a way of this data');
+  const network = store.networkOf(start.id);
+  if (network !== store.networkOf(end.id)) return null;
+  const riverId = sharedRiverId({ way: start }, { way: end });
+  const onRiver = riverId !== null && walker(store.riverWays(riverId), from, to)(walkOnRiver);
+  if (onRiver) return onRiver;
+
+  // A walk of length L stays within L of its start, so a box that wide holds every rival.
+  let reachM = haversineM(from, to) + FIRST_MARGIN_M;
+  for (;;) {
+    const texts = store.networkWayTexts(network, boxAround(from, reachM));
+    if (texts.length > MOST_WAYS) throw new Unanswerable('The pins are on two rivers and too far apart');
+    const walkBy = walker(texts.map(parseWay), from, to);
+    const found = walkBy(anyWalk);
+    const neededM = found ? walkLengthM(found.legs) * ONE_DIRECTION_SLACK : Infinity;
+    if (neededM <= reachM || reachM > HALF_GLOBE_M) return walkBy(findWalk);
+    reachM = Math.min(neededM, 2 * reachM);
+  }
+}
