@@ -7,7 +7,7 @@ const shared = {
   },
   // These ship as ES modules only.
   transformIgnorePatterns: [
-    '/node_modules/(?!(flatbush|flatqueue|pbf|quick-lru|@mapbox|@maplibre|content-disposition|cookie)/)',
+    '/node_modules/(?!(earcut|kdbush|flatbush|flatqueue|pbf|quick-lru|@mapbox|@maplibre|content-disposition|cookie)/)',
   ],
 };
 

@@ -6,6 +6,12 @@ import type { LatLon } from '@river-length/core';
 import { BIRCH, type Xy, at } from '../packages/core/src/testing/draw';
 
 const COMMAND = 'dist/river-length.cjs';
+const BIRCH_RELATION = {
+  type: 'relation',
+  id: 9,
+  tags: { type: 'waterway', name: 'Birch River' },
+  members: [1, 2].map((ref) => ({ type: 'way', ref })),
+};
 
 async function serve(...args: string[]) {
   const child = spawn(process.execPath, [COMMAND, 'serve', '--port', '0', ...args], {
@@ -22,7 +28,7 @@ export const test = base.extend<{ servers: { primary: Served; fallback: Served }
   servers: async ({ browserName }, provide, info) => {
     mkdirSync(info.outputDir, { recursive: true });
     const [source, db] = ['json', 'db'].map((extension) => info.outputPath(`${browserName}.${extension}`));
-    writeFileSync(source, JSON.stringify({ elements: BIRCH }));
+    writeFileSync(source, JSON.stringify({ elements: [...BIRCH, BIRCH_RELATION] }));
     execFileSync(process.execPath, [COMMAND, 'import', source, '--out', db]);
     const fallback = await serve('--db', db);
     const primary = await serve('--db', db, '--web', '--fallback', fallback.url);

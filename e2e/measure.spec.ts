@@ -11,7 +11,7 @@ test('check 1: pins snap to the channel, which is longer than the straight line'
   await tap(page, [2000, 300]);
   await expectKm(page, 2);
   await expectPinAt(page, 'B', [2000, 300]);
-  await page.getByRole('button', { name: 'Show all figures' }).click();
+  await page.getByRole('button', { name: 'Details' }).click();
   await expect(page.getByRole('region', { name: 'Result' })).toContainText(
     /Birch River.*downstream A→B.*Straight line1\.(59|6|61) km.*Sinuosity1\.25/,
   );

@@ -1,6 +1,6 @@
 import { Command, InvalidArgumentError, Option } from 'commander';
 import type { ImportFlags } from './commands/import';
-import type { MeasureFlags } from './commands/measure';
+import type { QueryFlags } from './query';
 import type { ServeFlags } from './commands/serve';
 
 const collect = (value: string, earlier: string[] = []): string[] => [...earlier, value];
@@ -11,6 +11,14 @@ function parsePort(text: string): number {
   return Number(text);
 }
 
+function withData(command: Command): Command {
+  return command
+    .addOption(new Option('--db <file>', 'the data file (default: the world overview)').conflicts('server'))
+    .option('--server <url>', 'a server to ask; repeat it for a fallback', collect)
+    .option('--language <code>', 'for hemisphere letters and river names', 'en')
+    .addOption(new Option('--format <format>').choices(['text', 'json', 'gpx', 'kml']).default('text'));
+}
+
 // Each command loads its own code, so that `measure` does not wait for the importer or the server.
 const program = new Command('river-length').description('Measure rivers along the channel.');
 
@@ -19,8 +27,10 @@ program
   .description('turn OpenStreetMap data into a data file')
   .argument('<source...>', '.osm.pbf, Overpass JSON or OSM-tagged GeoJSON files')
   .option('--out <file>', 'the data file to write', 'rivers.db')
-  .option('--terrain <file|dir>', 'SRTM .hgt tiles, zipped or not', collect)
+  .option('--terrain <file|dir|url>', 'SRTM .hgt, GeoTIFF or terrarium PMTiles', collect)
   .option('--gauges <csv>', 'a table of gauges with discharge or basin area', collect)
+  .option('--reaches <shp>', 'HydroRIVERS or RiverATLAS reaches', collect)
+  .option('--wikidata <file|url>', "a file of entities, or the API's address", collect)
   .addOption(new Option('--overview').hideHelp())
   .action(async (sources: string[], flags: ImportFlags) =>
     (await import('./commands/import')).runImport(sources, flags),
@@ -36,17 +46,19 @@ program
   .option('--fallback <url>', 'the second server, for the web app')
   .action(async (flags: ServeFlags) => (await import('./commands/serve')).runServe(flags));
 
-program
-  .command('measure')
+withData(program.command('measure'))
   .description('measure the channel between two points')
   .argument('<a>', 'coordinates or a map link')
   .argument('<b>', 'coordinates or a map link')
-  .addOption(new Option('--db <file>', 'the data file (default: the world overview)').conflicts('server'))
-  .option('--server <url>', 'a server to ask; repeat it for a fallback', collect)
-  .option('--language <code>', 'for hemisphere letters and river names', 'en')
-  .addOption(new Option('--format <format>').choices(['text', 'json', 'gpx', 'kml']).default('text'))
-  .action(async (a: string, b: string, flags: MeasureFlags) =>
+  .action(async (a: string, b: string, flags: QueryFlags) =>
     (await import('./commands/measure')).runMeasure(a, b, flags),
+  );
+
+withData(program.command('river'))
+  .description('look a river up, from source to mouth')
+  .argument('<name>', 'its name in any language, or the start of it')
+  .action(async (name: string, flags: QueryFlags) =>
+    (await import('./commands/river')).runRiver(name, flags),
   );
 
 // A leading space keeps "-22.9, -43.1" from being read as an option.

@@ -2,6 +2,8 @@ import { readFileSync, readdirSync } from 'node:fs';
 import { createRiverClient } from '@river-length/client';
 import type { LatLon } from '@river-length/core';
 import { realData } from '../../../packages/importer/src/testing/realData';
+import { placeSearch, searchRivers } from '@river-length/store';
+import { ASSETS_DIR } from './paths';
 import { imported } from './testing/imported';
 
 const SCHOENA = { lat: 50.8757622836, lon: 14.2352286515 };
@@ -81,7 +83,7 @@ test('the Elbe from Schöna to Geesthacht is within 1% of the official 581.3 km'
 test("a tap on the Amazon's bank snaps with one request", async () => {
   const query = jest.fn(all.backend.query);
   const pin = await createRiverClient({ backend: { ...all.backend, query } }).snap({
-    lat: -1.8506,
+    lat: -1.8893,
     lon: -53.4881,
   });
   expect(pin.jumpM / 1000).toBeCloseTo(4.3, 0);
@@ -94,6 +96,39 @@ test('from the Waal to the Lek is 15.6 km by the canal', async () => {
     { lat: 51.95842, lon: 5.30801 },
   );
   expect(channelLengthM / 1000).toBeCloseTo(15.6, 0);
+});
+
+test.each([
+  ['Donau', 2805],
+  ['Mississippi', 3700],
+  ['Labe', 1130],
+  ['wisla', 1011],
+  ['黄河', 5596],
+  ['Amazon', 3723],
+  ['长江', 2762],
+  ['Thames', 342],
+  ['Rhine', 1235],
+  ['Indus', 3000],
+  ['Nile', 3000],
+  ['Suez', 161],
+  ['Seine', 770],
+])('%s is found, and its stem is within 1%% of %i km', async (name, expectedKm) => {
+  const client = createRiverClient({ backend: all.backend });
+  const [river] = await client.searchRivers(name);
+  expect(Math.abs(river.lengthM / 1000 / expectedKm - 1)).toBeLessThan(0.01);
+  const onProgress = jest.fn();
+  const { stem } = await client.loadRiver(river.id, { onProgress });
+  expect(referenceLengthM(stem) / river.lengthM).toBeCloseTo(1, 5);
+  expect(onProgress.mock.lastCall[0].loadedTiles).toBe(river.tiles.length);
+});
+
+test('cut rivers do not pass for whole, and branches are found by name', async () => {
+  const best = (name: string) => searchRivers(all.store, name)[0];
+  expect(best('Nile')).toMatchObject({ complete: false, taggedLengthM: 6_853_000 });
+  for (const name of ['Roter Main', 'Susquehanna', 'Valira']) expect(best(name).complete).toBe(false);
+  for (const name of ['Danube', 'Valira del Nord']) expect(best(name).complete).toBe(true);
+  for (const name of ['Waal', 'IJssel']) expect(best(name).name).toBe(name);
+  expect((await placeSearch(ASSETS_DIR, all.store).search('el serrat'))[0].center.lat).toBeCloseTo(42.62, 1);
 });
 
 test('the unsorted extract gives the Susquehanna', () => {

@@ -4,16 +4,8 @@ import { createServer } from '@river-length/server';
 import fc from 'fast-check';
 import { BIRCH, type Xy, at, river, stream, way } from '../../../packages/core/src/testing/draw';
 import { ASSETS_DIR } from './paths';
-import { drawn, imported, saved } from './testing/imported';
+import { drawn, imported, km, measure, saved, straight } from './testing/imported';
 
-const km = ({ channelLengthM }: { channelLengthM: number }) => Number((channelLengthM / 1000).toFixed(2));
-const measure = async (elements: object[], a: Xy, b: Xy, fingerM?: number) =>
-  (await drawn(...elements)).measure(at(a), at(b), fingerM);
-const straight = (id: number, tags: Record<string, string>, fromX: number, toX: number, y = 0) =>
-  way(id, tags, [
-    [fromX, y],
-    [toX, y],
-  ]);
 const LOOP = way(1, river('Loop'), [
   [-1000, 0],
   [0, 0],
@@ -302,8 +294,8 @@ describe('over HTTP', () => {
         payload: { kind: 'around', radiusM, ...at([100, 3020]) },
       });
     const geometry = [
-      { lat: 0.02698, lon: 20 },
-      { lat: 0.02698, lon: 20.044966 },
+      { lat: 0.0269796, lon: 20 },
+      { lat: 0.0269796, lon: 20.044966 },
     ];
     expect((await ask(50)).json()).toEqual({
       elements: [{ type: 'way', id: 3, tags: { waterway: 'stream', name: 'Alder Brook' }, geometry }],

@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import staticFiles from '@fastify/static';
 import {
+  LIMITS,
   MAP_TILES,
   PACK_MEDIA_TYPE,
   latLonSchema,
@@ -16,6 +17,7 @@ import {
   answerPack,
   answerTile,
   elevationAt,
+  placeSearch,
 } from '@river-length/store';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { type ZodTypeProvider, validatorCompiler } from 'fastify-type-provider-zod';
@@ -42,6 +44,7 @@ const mapTileSchema = z
     (tile) => tile.z <= MAP_TILES.maxZoom && Math.max(tile.x, tile.y) < 2 ** tile.z,
     'There is no such tile',
   );
+const textSchema = z.object({ q: z.string().max(LIMITS.textLength) });
 const pointSchema = z.object({ lat: numeric, lon: numeric }).pipe(latLonSchema);
 
 /** Requests are not logged: their addresses and bodies hold positions. */
@@ -62,6 +65,7 @@ export async function createServer({
   await server.register(compress, { customTypes: /^text\/|json|javascript|mapbox-vector-tile/ });
 
   const grid = new CoarseGrid(assetsDir);
+  const places = placeSearch(assetsDir, store);
   const mapTile = createMapTiles(store, assetsDir);
 
   server.post('/rivers/query', { schema: { body: riverQuerySchema } }, async ({ body, headers }) =>
@@ -85,6 +89,9 @@ export async function createServer({
   server.get('/elevation', { schema: { querystring: pointSchema } }, async ({ query }) =>
     elevationAt(store, grid, query),
   );
+  server.get('/places', { schema: { querystring: textSchema } }, async ({ query }) => ({
+    places: await places.search(query.q),
+  }));
   server.get('/info', async () => store.info());
   server.get('/health', async () => ({ ok: true }));
 

@@ -11,9 +11,8 @@ import {
   type Water,
   isSnappable,
   pathFromLine,
-  ringsContain,
+  polygonsOf,
   unwrapPath,
-  vertexAt,
 } from '@river-length/core';
 import { MAP_TILES } from '@river-length/protocol';
 import type { Store } from '@river-length/store';
@@ -40,19 +39,8 @@ function positions(line: Line): Position[] {
   return unwrapPath(pathFromLine(line)).map(({ lat, lon }) => [lon, lat]);
 }
 
-/** Stored rings are read even-odd; GeoJSON wants each shore followed by its islands. */
 function shoreFeature({ rings }: Water): Feature {
-  const holders = rings.map((ring) =>
-    rings.filter((other) => other !== ring && ringsContain([other], vertexAt(ring, 0))),
-  );
-  const coordinates = rings
-    .filter((_, index) => holders[index].length % 2 === 0)
-    .map((outer) =>
-      [
-        outer,
-        ...rings.filter((_, index) => holders[index].length % 2 === 1 && holders[index].includes(outer)),
-      ].map(positions),
-    );
+  const coordinates = polygonsOf(rings).map((polygon) => polygon.map(positions));
   return { type: 'Feature', properties: {}, geometry: { type: 'MultiPolygon', coordinates } };
 }
 

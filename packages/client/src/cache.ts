@@ -52,15 +52,15 @@ export class RiverCache {
 
   /** Brings into memory every river that the storage has in a box. */
   async open(box: Box): Promise<void> {
-    const entries = [...(await this.stored).values()];
-    const riverIds = new Set(
-      entries.filter((entry) => boxesOverlap(entry.box, box)).map((entry) => entry.riverId),
+    const near = [...(await this.stored).values()].filter((entry) => boxesOverlap(entry.box, box));
+    await this.openRivers(new Set(near.map((entry) => entry.riverId)));
+  }
+
+  async openRivers(riverIds: ReadonlySet<string>): Promise<void> {
+    const wanted = [...(await this.stored).values()].filter(
+      ({ riverId, key }) => riverIds.has(riverId) && !this.loaded.has(key),
     );
-    await Promise.all(
-      entries
-        .filter((entry) => riverIds.has(entry.riverId) && !this.loaded.has(entry.key))
-        .map((entry) => this.load(entry)),
-    );
+    await Promise.all(wanted.map((entry) => this.load(entry)));
   }
 
   async add(key: string, body: PieceBody, box?: Box): Promise<Piece> {

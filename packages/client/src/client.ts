@@ -21,6 +21,7 @@ import { type Piece, RiverCache } from './cache';
 import { Loader } from './loader';
 import type { Backend, CacheStorage, MeasureOptions, RiverClient, SnapOptions } from './types';
 import { type Waters, rememberWaters } from './waters';
+import { wholeRivers } from './wholeRivers';
 
 export interface ClientOptions {
   backend: Backend;
@@ -187,5 +188,5 @@ export function createRiverClient({
     });
   }
 
-  return { snap: snapTap, measure, settled: () => loader.settled() };
+  return { snap: snapTap, measure, ...wholeRivers(backend, cache, loader), settled: () => loader.settled() };
 }

@@ -53,23 +53,36 @@ export class Loader {
     return river.tiles.filter((bboxKey) => !held.some(({ key }) => key === tileKey(river, bboxKey)));
   }
 
-  completeLater(riverId: string): void {
-    const known = this.cache.tilesOf(riverId)[0]?.tile;
-    if (!known || this.background.has(riverId)) return;
-    const { river, dataVersion } = known;
+  /** Fetches a river's missing tiles, a few at a time. */
+  async complete(
+    river: River,
+    dataVersion: string,
+    onTile?: () => void,
+    signal?: AbortSignal,
+  ): Promise<void> {
     const missing = this.missingTiles(river);
     const work = async (): Promise<void> => {
       for (let bboxKey = missing.pop(); bboxKey; bboxKey = missing.pop()) {
-        const tile = await this.backend.tile({ id: river.id, hash: river.hash, bboxKey });
-        if (this.cache.tilesOf(riverId)[0]?.tile?.river.hash !== river.hash) return;
+        const before = this.cache.tilesOf(river.id)[0]?.tile?.river.hash;
+        const tile = await this.backend.tile({ id: river.id, hash: river.hash, bboxKey }, signal);
+        const held = this.cache.tilesOf(river.id)[0]?.tile?.river.hash;
+        // Another version arrived meanwhile, and must not be pushed out by this one.
+        if (held !== before && held !== river.hash) return;
         await this.addTile(river, tile, dataVersion);
+        onTile?.();
       }
     };
+    await Promise.all(Array.from({ length: PARALLEL_TILES }, work));
+  }
+
+  completeLater(riverId: string): void {
+    const known = this.cache.tilesOf(riverId)[0]?.tile;
+    if (!known || this.background.has(riverId)) return;
     // A failure here costs nothing: a walk that needs the tile asks again.
-    const workers = Array.from({ length: PARALLEL_TILES }, () => work().catch(() => undefined));
+    const work = this.complete(known.river, known.dataVersion).catch(() => undefined);
     this.background.set(
       riverId,
-      Promise.all(workers).then(() => this.background.delete(riverId)),
+      work.then(() => this.background.delete(riverId)),
     );
   }
 

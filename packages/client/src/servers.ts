@@ -8,6 +8,7 @@ import {
   decodeLine,
   elementsSchema,
   packSchema,
+  placesSchema,
   tilePath,
   tileSchema,
 } from '@river-length/protocol';
@@ -101,6 +102,10 @@ export function createServers({ urls, fetch, timeoutMs = 12_000, silenceMs = 300
     tile: (address, signal) =>
       request(tilePath(address), {}, (body) => checked(tileSchema.parse(body)), signal),
     info: () => request('/info', {}, (body) => dataInfoSchema.parse(body)),
+    places: {
+      search: (text) =>
+        request(`/places?q=${encodeURIComponent(text)}`, {}, (body) => placesSchema.parse(body).places),
+    },
     activeUrl: () => active,
   };
 }

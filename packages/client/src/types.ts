@@ -1,4 +1,4 @@
-import type { Box, LatLon, Pin, Section, Speeds } from '@river-length/core';
+import type { Box, LatLon, Pin, PlaceSearch, River, Section, Speeds } from '@river-length/core';
 import type { DataInfo, Elements, Pack, RiverQuery, Tile, TileAddress } from '@river-length/protocol';
 
 /** A row of the river cache, without its body. */
@@ -28,6 +28,7 @@ export interface Backend {
 }
 
 export interface Servers extends Backend {
+  places: PlaceSearch;
   info(): Promise<DataInfo>;
   /** The server that last answered, for map tiles. */
   activeUrl(): string;
@@ -46,10 +47,27 @@ export interface MeasureOptions {
   signal?: AbortSignal;
 }
 
+export interface WholeRiver {
+  river: River;
+  /** From source to mouth: a rough outline until every tile is in. */
+  stem: LatLon[];
+  /** Every line of the river, side arms included; empty until every tile is in. */
+  channels: LatLon[][];
+  loadedTiles: number;
+}
+
+export interface LoadOptions {
+  onProgress?: (partial: WholeRiver) => void;
+  signal?: AbortSignal;
+}
+
 /** Methods reject with a `Refusal`, or with an error named `AbortError` once their signal fires. */
 export interface RiverClient {
   snap(tap: LatLon, options?: SnapOptions): Promise<Pin>;
   measure(from: Pin, to: Pin, options?: MeasureOptions): Promise<Section>;
+  /** Best first. */
+  searchRivers(text: string, signal?: AbortSignal): Promise<River[]>;
+  loadRiver(id: string, options?: LoadOptions): Promise<WholeRiver>;
   /** Resolves when background loading and cache writes are over. */
   settled(): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import { closeSync, fsyncSync, mkdtempSync, openSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { type Box, UNITS_PER_DEGREE } from '@river-length/core';
-import { StoreWriter } from '@river-length/store';
+
+import { StoreWriter, addPlace, indexRiverNames } from '@river-length/store';
 import { attachHydrology, checkHydrology } from './hydrology';
 import { readSource } from './read';
 import { Collector } from './read/collector';
@@ -18,6 +18,8 @@ export interface ImportOptions {
   assetsDir: string;
   terrain?: string[];
   gauges?: string[];
+  reaches?: string[];
+  wikidata?: string[];
   /** The sources are the bundled world overview. */
   overview?: boolean;
   onProgress?: (label: string, done: number, total: number) => void;
@@ -30,17 +32,20 @@ export interface ImportSummary {
 
 const EXAMPLES_PER_REASON = 3;
 
-function dataBox(store: StoreWriter): Box {
-  const [south, west, north, east] = (
-    store.sql('SELECT min(south), min(west), max(north), max(east) FROM way_boxes').raw().get() as number[]
-  ).map((units) => units / UNITS_PER_DEGREE);
-  return { south, west, north, east };
-}
-
 /** Builds the data file beside `out` and swaps it in whole, so a failure leaves the last one untouched. */
 export async function importRivers(options: ImportOptions): Promise<ImportSummary> {
-  const { sources, out, assetsDir, terrain = [], gauges = [], overview = false, onProgress } = options;
-  const hydrology = { gauges, reaches: [], wikidata: [] };
+  const {
+    sources,
+    out,
+    assetsDir,
+    terrain = [],
+    gauges = [],
+    reaches = [],
+    wikidata = [],
+    overview = false,
+    onProgress,
+  } = options;
+  const hydrology = { gauges, reaches, wikidata };
   await checkTerrain(terrain);
   await checkHydrology(hydrology);
 
@@ -61,7 +66,9 @@ export async function importRivers(options: ImportOptions): Promise<ImportSummar
   const staging = new StagingFile(join(workDir, 'staging.db'));
   const store = new StoreWriter(built);
   try {
-    const collector = new Collector(staging, report);
+    const collector = new Collector(staging, report, (place, names, size) =>
+      addPlace(store, place, names, size),
+    );
     for (const source of sources) readSource(source, collector);
     if (staging.wayCount === 0)
       throw new ImportError(`Cannot import ${sources.join(', ')}: there is no waterway line in it`);
@@ -69,7 +76,8 @@ export async function importRivers(options: ImportOptions): Promise<ImportSummar
     buildRivers(context);
     await fitTerrain(context, terrain);
     await attachHydrology(context, hydrology);
-    store.finish({ overview, box: overview ? null : dataBox(store), credits: [...credits] });
+    indexRiverNames(store);
+    store.finish({ overview, box: overview ? null : store.box(), credits: [...credits] });
     const fd = openSync(built, 'r+');
     fsyncSync(fd);
     closeSync(fd);

@@ -28,6 +28,8 @@ export interface Staging {
   /** By rising id. */
   ways(): Iterable<RawWay>;
   way(id: number): RawWay | null;
+  /** Adds a way, or replaces the one with its id. */
+  putWay(way: RawWay): void;
   relations(): Iterable<RawRelation>;
   waters(): Iterable<Water>;
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { CodecError, decodeLine, encodeLine } from './lineCodec';
 
-const vertex = fc.tuple(fc.integer({ min: -90e6, max: 90e6 }), fc.integer({ min: -180e6, max: 180e6 }));
+const vertex = fc.tuple(fc.integer({ min: -90e7, max: 90e7 }), fc.integer({ min: -180e7, max: 180e7 }));
 const line = fc.array(vertex, { minLength: 2 }).map((vertices) => Int32Array.from(vertices.flat()));
 
 test('any line on the globe comes back exactly', () => {

@@ -3,15 +3,15 @@ import type { Line } from '@river-length/core';
 /*
  * A line as text. Each vertex is its step from the one before, as two numbers of `width` bits,
  * where `width` is just enough for both and is given first, as a change from the last width.
- * Bits are packed six to a character, from `?` (63) up. docs/protocol.md has an example.
+ * Bits are packed six to a character, from `?` (63) up.
  */
 const FIRST_CHAR = 63;
 const BITS_PER_CHAR = 6;
-const WIDTH_BITS = 5;
+const WIDTH_BITS = 6;
 /** Bit operations are 32 bits wide, so a longer number goes in two parts. */
 const PART_BITS = 16;
-const MAX_LAT = 90e6;
-const MAX_LON = 180e6;
+const MAX_LAT = 90e7;
+const MAX_LON = 180e7;
 
 export class CodecError extends Error {}
 
@@ -81,11 +81,12 @@ export function decodeLine(text: string): Line {
   for (let i = 0; i < line.length; i += 2) {
     const change = read(2);
     width = change === 3 ? read(WIDTH_BITS) : width + change - 1;
-    if (width < 0 || width > 31) throw new CodecError('A line holds a step of impossible size');
+    if (width < 0 || width > 32) throw new CodecError('A line holds a step of impossible size');
     const latStep = read(width);
     const lonStep = read(width);
     lat += (latStep >>> 1) ^ -(latStep & 1);
-    lon += (lonStep >>> 1) ^ -(lonStep & 1);
+    // A step across the 180° meridian wraps round 32 bits.
+    lon = (lon + ((lonStep >>> 1) ^ -(lonStep & 1))) | 0;
     if (lat > MAX_LAT || lat < -MAX_LAT || lon > MAX_LON || lon < -MAX_LON)
       throw new CodecError('A line leaves the globe');
     line[i] = lat;

@@ -3,6 +3,7 @@ import {
   ELEVATION_SOURCES,
   HYDROLOGY_SOURCES,
   type Pin,
+  type Place,
   type River,
   type RiverLabel,
   WAY_KINDS,
@@ -34,6 +35,10 @@ export const riverSchema: z.ZodType<River> = labelSchema.extend({
   tiles: z.array(z.string()),
   box: boxSchema,
   allChannelsM: z.number(),
+  region: z.string().nullable(),
+  unmappedM: z.number(),
+  fromHeadwaterM: z.number().nullable(),
+  taggedLengthM: z.number().nullable(),
   complete: z.boolean(),
   overview: z.boolean(),
   directed: z.boolean(),
@@ -87,6 +92,8 @@ export const packSchema = z.object({
     .optional(),
   /** For `route`, and one for each neighbour of an `around`. */
   routes: z.array(routeSchema).optional(),
+  /** For `relation`: a rough main stem to show while tiles load. */
+  outline: z.string().optional(),
 });
 export type Pack = z.infer<typeof packSchema>;
 
@@ -131,3 +138,8 @@ export const elevationSchema = z.object({
   source: z.enum(ELEVATION_SOURCES).nullable(),
 });
 export type ElevationReply = z.infer<typeof elevationSchema>;
+
+/** `GET /places?q=`. */
+export const placesSchema: z.ZodType<{ places: Place[] }> = z.object({
+  places: z.array(z.object({ name: z.string(), center: latLonSchema, country: z.string().optional() })),
+});

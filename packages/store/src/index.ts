@@ -4,3 +4,5 @@ export * from './open';
 export * from './schema';
 export * from './store';
 export * from './writer';
+export * from './places';
+export * from './search';

@@ -8,7 +8,7 @@ export const FORMAT_VERSION = 1;
 export const MAJOR_RIVER_M = 20_000;
 
 /*
- * Boxes are in millionths of a degree. `data` columns hold the protocol's JSON.
+ * Boxes are in 10⁻⁷ degrees. `data` columns hold the protocol's JSON.
  *
  * `network` is the id of one way in the same connected network: ways with different ones never meet.
  */
@@ -25,6 +25,8 @@ export const TABLES = `
     data TEXT NOT NULL, course TEXT NOT NULL, tags TEXT
   );
   CREATE TABLE river_names (name TEXT NOT NULL, river TEXT NOT NULL, PRIMARY KEY (name, river)) WITHOUT ROWID;
+  CREATE VIRTUAL TABLE river_search USING fts5 (names, river UNINDEXED, prefix = '1 2 3');
+  CREATE TABLE places (name TEXT NOT NULL, importance INTEGER NOT NULL, data TEXT NOT NULL, PRIMARY KEY (name, data)) WITHOUT ROWID;
   CREATE TABLE river_ways (
     river TEXT NOT NULL, bbox_key TEXT NOT NULL, way INTEGER NOT NULL,
     PRIMARY KEY (river, bbox_key, way)

@@ -72,6 +72,15 @@ export class Store {
     return this.meta<DataInfo>('info') as DataInfo;
   }
 
+  /** Round every way. */
+  box(): Box {
+    const units = this.sql('SELECT min(south), min(west), max(north), max(east) FROM way_boxes')
+      .raw()
+      .get() as number[];
+    const [south, west, north, east] = units.map((value) => value / UNITS_PER_DEGREE);
+    return { south, west, north, east };
+  }
+
   way(id: number): Way | null {
     const packed = this.json<PackedWay>('SELECT data FROM ways WHERE id = ?', id);
     return packed && unpackWay(packed);

@@ -5,6 +5,8 @@ export interface ImportFlags {
   out: string;
   terrain?: string[];
   gauges?: string[];
+  reaches?: string[];
+  wikidata?: string[];
   overview?: boolean;
 }
 

@@ -5,6 +5,7 @@ import { type Backend, createRiverClient } from '@river-length/client';
 import type { LatLon } from '@river-length/core';
 import { type ImportOptions, importRivers } from '@river-length/importer';
 import { openStore } from '@river-length/store';
+import { type Xy, at, way } from '../../../../packages/core/src/testing/draw';
 import { fileBackend } from '../fileBackend';
 import { ASSETS_DIR } from '../paths';
 
@@ -39,3 +40,13 @@ export async function imported(sources: string[], more: Partial<ImportOptions> =
 }
 
 export const drawn = (...elements: object[]) => imported([saved(JSON.stringify({ elements }))]);
+
+export const km = ({ channelLengthM }: { channelLengthM: number }) =>
+  Number((channelLengthM / 1000).toFixed(2));
+export const measure = async (elements: object[], a: Xy, b: Xy, fingerM?: number) =>
+  (await drawn(...elements)).measure(at(a), at(b), fingerM);
+export const straight = (id: number, tags: Record<string, string>, fromX: number, toX: number, y = 0) =>
+  way(id, tags, [
+    [fromX, y],
+    [toX, y],
+  ]);

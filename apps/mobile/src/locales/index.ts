@@ -3,8 +3,10 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import map from './en/map.json';
 import result from './en/result.json';
+import river from './en/river.json';
+import search from './en/search.json';
 
-const en = { map, result };
+const en = { map, result, river, search };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

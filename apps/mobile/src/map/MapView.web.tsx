@@ -115,6 +115,7 @@ export function MapView({
           left: insets.left + 8,
           bottom: insets.bottom + 4,
           maxWidth: '55%',
+          fontFamily: 'system-ui, sans-serif',
           display: 'grid',
           justifyItems: 'start',
         }}

@@ -1,12 +1,5 @@
-import {
-  type LatLon,
-  METRES_PER_DEGREE,
-  RADIANS_PER_DEGREE,
-  type Section,
-  unwrapPath,
-  wrapLon,
-} from '@river-length/core';
-import type { FeatureCollection } from 'geojson';
+import { type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE, unwrapPath, wrapLon } from '@river-length/core';
+import type { Feature, FeatureCollection } from 'geojson';
 import type { Touch } from '../features/draft/draftStore';
 import type { Theme } from '../ui/theme';
 
@@ -54,7 +47,7 @@ export function overlayLayers(theme: Theme): Layer[] {
         'text-field': ['get', 'name'],
         'text-size': 13,
         'text-offset': [0, -0.9],
-        'text-max-angle': 35,
+        'text-max-angle': 60,
       },
       paint: { 'text-color': theme.action, 'text-halo-color': theme.land, 'text-halo-width': 1.5 },
     },
@@ -63,14 +56,21 @@ export function overlayLayers(theme: Theme): Layer[] {
       source: 'route',
       type: 'line',
       layout: round,
-      paint: { 'line-color': theme.surface, 'line-width': 10 },
+      paint: { 'line-color': theme.surface, 'line-width': ['case', ['has', 'isArm'], 0, 10] },
     },
     {
       id: 'route',
       source: 'route',
       type: 'line',
       layout: round,
-      paint: { 'line-color': theme.route, 'line-width': 5 },
+      paint: { 'line-color': theme.route, 'line-width': ['case', ['has', 'isArm'], 2, 5] },
+    },
+    {
+      id: 'found',
+      source: 'route',
+      type: 'symbol',
+      layout: { 'text-field': ['get', 'dot'], 'text-size': 28, 'text-allow-overlap': true },
+      paint: { 'text-color': theme.action, 'text-halo-color': theme.surface, 'text-halo-width': 3 },
     },
     {
       id: 'route-flow',
@@ -81,6 +81,7 @@ export function overlayLayers(theme: Theme): Layer[] {
         'symbol-spacing': 70,
         'text-field': ['get', 'chevron'],
         'text-size': 24,
+        'text-offset': [0, -0.12],
         'text-keep-upright': false,
         'text-allow-overlap': true,
       },
@@ -89,16 +90,29 @@ export function overlayLayers(theme: Theme): Layer[] {
   ];
 }
 
-/** The line runs with the flow, so that its chevrons do. */
-export function routeShape(section: Section | null): FeatureCollection {
-  if (!section) return { type: 'FeatureCollection', features: [] };
-  const coordinates = unwrapPath(section.pathCoords).map(({ lat, lon }) => [lon, lat]);
-  if (section.direction === 'upstream') coordinates.reverse();
-  const properties = { chevron: section.direction === 'unknown' ? '' : '›' };
-  return {
-    type: 'FeatureCollection',
-    features: [{ type: 'Feature', properties, geometry: { type: 'LineString', coordinates } }],
-  };
+export interface Drawing {
+  /** With the flow, where there is one, so that its chevrons point downstream. */
+  line?: LatLon[];
+  flows?: boolean;
+  arms?: LatLon[][];
+  point?: LatLon;
+}
+
+export function routeShape({ line, flows, arms = [], point }: Drawing): FeatureCollection {
+  const lineFeature = (path: LatLon[], properties: object): Feature => ({
+    type: 'Feature',
+    properties,
+    geometry: { type: 'LineString', coordinates: unwrapPath(path).map(({ lat, lon }) => [lon, lat]) },
+  });
+  const features = arms.map((arm) => lineFeature(arm, { isArm: true }));
+  if (line?.length) features.push(lineFeature(line, { chevron: flows ? '›' : '' }));
+  if (point)
+    features.push({
+      type: 'Feature',
+      properties: { dot: '●' },
+      geometry: { type: 'Point', coordinates: [point.lon, point.lat] },
+    });
+  return { type: 'FeatureCollection', features };
 }
 
 export function touchAt({ lat, lon }: LatLon, zoom: number): Touch {

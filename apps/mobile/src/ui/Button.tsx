@@ -9,10 +9,12 @@ interface Props {
   icon: IconName;
   /** Over the map, it needs a ground of its own. */
   floating?: boolean;
+  /** Shows the icon alone; the label is still read out. */
+  bare?: boolean;
   onPress(): void;
 }
 
-export function Button({ label, icon, floating, onPress }: Props): ReactElement {
+export function Button({ label, icon, floating, bare, onPress }: Props): ReactElement {
   const theme = useTheme();
   return (
     <Pressable
@@ -26,14 +28,17 @@ export function Button({ label, icon, floating, onPress }: Props): ReactElement 
       ]}
     >
       <Icon name={icon} color={theme.action} />
-      <Text kind="strong" tone="action">
-        {label}
-      </Text>
+      {!bare && (
+        <Text kind="strong" tone="action" style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
   button: {
     minHeight: TARGET,
     paddingHorizontal: GUTTER,

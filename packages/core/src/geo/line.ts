@@ -1,10 +1,10 @@
 import type { Box } from './box';
 import { EARTH_RADIUS_M, type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE, pointBetween } from './point';
 
-/** Vertices as `lat, lon, lat, lon, …` in millionths of a degree (11 cm). */
+/** Vertices as `lat, lon, lat, lon, …` in OSM's own unit of 10⁻⁷ degrees. */
 export type Line = Int32Array;
 
-export const UNITS_PER_DEGREE = 1e6;
+export const UNITS_PER_DEGREE = 1e7;
 const HALF_TURN = 180 * UNITS_PER_DEGREE;
 const FULL_TURN = 2 * HALF_TURN;
 const RADIANS_PER_UNIT = RADIANS_PER_DEGREE / UNITS_PER_DEGREE;
@@ -156,4 +156,27 @@ export function ringsContain(rings: readonly Line[], point: LatLon): boolean {
     }
   }
   return inside;
+}
+
+/** Even-odd rings as polygons: each shore followed by its islands. */
+export function polygonsOf(rings: readonly Line[]): Line[][] {
+  const holders = rings.map((ring) =>
+    rings.filter((other) => other !== ring && ringsContain([other], vertexAt(ring, 0))),
+  );
+  return rings.flatMap((outer, outerIndex) => {
+    const depth = holders[outerIndex].length;
+    const islands = rings.filter(
+      (_, index) => holders[index].length === depth + 1 && holders[index].includes(outer),
+    );
+    return depth % 2 === 0 ? [[outer, ...islands]] : [];
+  });
+}
+
+/** Zero inside the rings; Infinity past `radiusM`. */
+export function distanceToRingsM(rings: readonly Line[], point: LatLon, radiusM: number): number {
+  if (ringsContain(rings, point)) return 0;
+  return rings.reduce(
+    (leastM, ring) => nearestOnLine(ring, point, Math.min(leastM, radiusM))?.offsetM ?? leastM,
+    Infinity,
+  );
 }

@@ -33,6 +33,14 @@ export interface River extends RiverLabel {
   tiles: string[];
   box: Box;
   allChannelsM: number;
+  /** A town by its middle, and that town's ISO 3166-1 country code, which tell namesakes apart. */
+  region: string | null;
+  /** The part of the main stem that the import drew. */
+  unmappedM: number;
+  /** From the farthest headwater to the mouth, where the river begins at a confluence. */
+  fromHeadwaterM: number | null;
+  /** Its own `distance` or `length` tag, when the stem is far shorter. */
+  taggedLengthM: number | null;
   /** Without it, `lengthM` is a mapped length and the ends are not source and mouth. */
   complete: boolean;
   /** From the world overview: lengths are lower bounds. */

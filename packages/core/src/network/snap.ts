@@ -1,5 +1,5 @@
 import { type Box, boxAround } from '../geo/box';
-import { type LinePlace, nearestOnLine, pointOnLine, ringsContain } from '../geo/line';
+import { type LinePlace, distanceToRingsM, nearestOnLine, pointOnLine, ringsContain } from '../geo/line';
 import { type LatLon, haversineM } from '../geo/point';
 import type { Pin } from '../model/measurement';
 import type { RiverLabel } from '../model/river';
@@ -121,12 +121,7 @@ export function snap(
   const candidates = [...nearbyLines(source, tap, fingerM), ...drawnLines(source, tap, fingerM)];
   const bankReachM = Math.min(SNAP_LIMIT_M, nearestM(candidates) + fingerM);
   for (const water of source.watersIn(boxAround(tap, bankReachM))) {
-    const bankM = ringsContain(water.rings, tap)
-      ? 0
-      : water.rings.reduce(
-          (leastM, ring) => nearestOnLine(ring, tap, Math.min(leastM, bankReachM))?.offsetM ?? leastM,
-          Infinity,
-        );
+    const bankM = distanceToRingsM(water.rings, tap, bankReachM);
     if (bankM === Infinity) continue;
     candidates.push(...linesInWater(source, water, tap, bankM));
   }

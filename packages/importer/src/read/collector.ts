@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
-import { type LatLon, type Line, UNITS_PER_DEGREE, lineFromPath } from '@river-length/core';
+import { type LatLon, type Line, type Place, UNITS_PER_DEGREE, lineFromPath } from '@river-length/core';
 import type { Report, Tags } from '../stage';
 import { assembleRings } from './rings';
 import type { StagingFile } from './staging';
-import { isRiverRelation, keptTags, lineKind, waterKind, wayFlags } from './tagPolicy';
+import { isRiverRelation, keptTags, lineKind, placeSize, waterKind, wayFlags } from './tagPolicy';
 
 /** Null where the source lacks the node. */
 export type Points = readonly (LatLon | null | undefined)[];
@@ -48,7 +48,17 @@ export class Collector {
   constructor(
     readonly staging: StagingFile,
     readonly report: Report,
+    private readonly addPlace: (place: Place, names: string[], size: number) => void,
   ) {}
+
+  node(tags: Tags, center: Points[number]): void {
+    const size = placeSize(tags);
+    if (size === null || !isOnGlobe(center)) return;
+    const names = Object.entries(keptTags(tags)).flatMap(([key, name]) =>
+      key.includes('name') ? [name] : [],
+    );
+    this.addPlace({ name: tags.name, center }, names, size);
+  }
 
   way(id: number, tags: Tags, points: Points, inherited: boolean = false): void {
     const kind = lineKind(tags);

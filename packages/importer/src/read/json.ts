@@ -23,7 +23,7 @@ const featureSchema = z.object({
   id: z.unknown().optional(),
   properties: z.record(z.string(), z.unknown()).nullish(),
   geometry: z.discriminatedUnion('type', [
-    z.object({ type: z.enum(['Point', 'MultiPoint']) }),
+    z.object({ type: z.literal('Point'), coordinates: z.array(z.number()).min(2) }),
     z.object({ type: z.literal('LineString'), coordinates: path }),
     z.object({ type: z.literal('MultiLineString'), coordinates: z.array(path) }),
     z.object({ type: z.literal('Polygon'), coordinates: z.array(path) }),
@@ -53,6 +53,8 @@ function readOverpass(items: readonly unknown[], collector: Collector): void {
       type === 'node' && lat !== undefined && lon !== undefined ? [[id, { lat, lon }]] : [],
     ),
   );
+  for (const { type, id, tags } of elements)
+    if (type === 'node' && tags) collector.node(tagsOf(tags), nodes.get(id));
   const wayPoints = new Map<number, Points>();
   const tagged = new Set<number>();
   for (const { id, tags, geometry, nodes: refs = [] } of elements.filter(({ type }) => type === 'way')) {
@@ -79,13 +81,14 @@ function readOverpass(items: readonly unknown[], collector: Collector): void {
 function readGeoJson(items: readonly unknown[], collector: Collector): void {
   const pointsOf = (positions: number[][]): Points => positions.map(([lon, lat]) => ({ lat, lon }));
   for (const { id, properties, geometry } of valid(items, featureSchema, collector)) {
-    if (!('coordinates' in geometry)) continue;
     const tags = { ...tagsOf(properties ?? undefined), ...tagsOf(properties?.tags as object | undefined) };
     // A bare feature number is only a row number, and would clash between files.
     const osmId =
       /^w(?:ay\/)?(\d+)$/.exec(String(tags['@id'] ?? id ?? tags.id))?.[1] ??
       /^\d+$/.exec(tags.osm_id ?? '')?.[0];
-    if (geometry.type === 'LineString') {
+    if (geometry.type === 'Point') {
+      collector.node(tags, pointsOf([geometry.coordinates])[0]);
+    } else if (geometry.type === 'LineString') {
       collector.way(
         osmId ? Number(osmId) : idFromGeometry(geometry.coordinates),
         tags,

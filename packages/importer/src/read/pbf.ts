@@ -63,7 +63,8 @@ export function readPbf(fd: number, name: string, collector: Collector): void {
   nodeIds.sort();
   const places = new Float64Array(2 * refCount).fill(NaN);
   eachBlock('nodes', nodeBlocks, (place) =>
-    eachNode(readBlock(fd, place), (id, lat, lon) => {
+    eachNode(readBlock(fd, place), (id, lat, lon, tags) => {
+      if (tags) collector.node(tags, { lat, lon });
       const index = firstAtLeast(nodeIds, id);
       if (nodeIds[index] === id) places.set([lat, lon], 2 * index);
     }),

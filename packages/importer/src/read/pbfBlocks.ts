@@ -115,19 +115,37 @@ export function* elementsOf(block: Block, kind: typeof GROUP.way | typeof GROUP.
   }
 }
 
-export function eachNode(block: Block, visit: (id: number, lat: number, lon: number) => void): void {
+/** `tags` is given only for a node that has a `place` tag. */
+export function eachNode(
+  block: Block,
+  visit: (id: number, lat: number, lon: number, tags?: Tags) => void,
+): void {
+  const placeKey = block.strings.findIndex(
+    (bytes) => bytes.length === 'place'.length && utf8.decode(bytes) === 'place',
+  );
   for (const kind of [GROUP.node, GROUP.denseNodes]) {
     for (const bytes of block.elements[kind]) {
       const columns: Record<number, number[]> = { 1: [], 8: [], 9: [] };
+      const lists: Record<number, number[]> = { 2: [], 3: [], 10: [] };
       eachField(bytes, (field, pbf) => {
         if (field in columns) columns[field] = kind === GROUP.node ? [pbf.readSVarint()] : readDeltas(pbf);
+        else if (field in lists && placeKey >= 0) pbf.readPackedVarint(lists[field]);
       });
       const { 1: ids, 8: lats, 9: lons } = columns;
-      for (let i = 0; i < ids.length; i++) {
+      // Key, value, key, value, … with a zero after each node.
+      const pairs =
+        kind === GROUP.node ? lists[2].flatMap((key, index) => [key, lists[3][index]]) : lists[10];
+      for (let i = 0, end = 0; i < ids.length; i++, end++) {
+        const start = end;
+        let tags: Tags | undefined;
+        for (; pairs[end]; end += 2) if (pairs[end] === placeKey) tags = {};
+        for (let at = start; tags && at < end; at += 2)
+          tags[utf8.decode(block.strings[pairs[at]])] = utf8.decode(block.strings[pairs[at + 1]]);
         visit(
           ids[i],
           (block.latOffset + block.granularity * lats[i]) / 1e9,
           (block.lonOffset + block.granularity * lons[i]) / 1e9,
+          tags,
         );
       }
     }

@@ -1,4 +1,4 @@
-import { type Line, type Water, type WayKind } from '@river-length/core';
+import { type Water, type WayKind } from '@river-length/core';
 import { type PackedWater, decodeLine, encodeLine, packWater, unpackWater } from '@river-length/protocol';
 import { Store } from '@river-length/store';
 import Database from 'better-sqlite3';
@@ -7,7 +7,7 @@ import type { RawRelation, RawWay, Staging, Tags } from '../stage';
 type WayRow = { id: number; kind: WayKind; flags: number; tags: string; line: string };
 
 function wayOf(row: WayRow): RawWay {
-  return { ...row, tags: JSON.parse(row.tags) as Tags, line: decodeLine(row.line) as Line };
+  return { ...row, tags: JSON.parse(row.tags) as Tags, line: decodeLine(row.line) };
 }
 
 /** The merged sources, on disk. */
@@ -34,6 +34,11 @@ export class StagingFile implements Staging {
          WHERE (-excluded.inherited, length(excluded.line)) > (-inherited, length(line))`,
       )
       .run(id, kind, flags, JSON.stringify(tags), encodeLine(line), Number(inherited));
+  }
+
+  putWay(way: RawWay): void {
+    this.file.sql('DELETE FROM ways WHERE id = ?').run(way.id);
+    this.addWay(way, false);
   }
 
   addRelation(relation: RawRelation): void {

@@ -17,7 +17,7 @@ const LINE_KINDS: ReadonlySet<string> = new Set<WayKind>([
 const FLOWING_WATERS: ReadonlySet<string> = new Set(['river', 'canal', 'stream', 'rapids', 'lock']);
 const STILL_WATERS: ReadonlySet<string> = new Set(['lake', 'reservoir', 'lagoon', 'oxbow', 'pond']);
 const KEPT_KEYS =
-  /^(name(:[\w-]+)?|waterway|wikidata|discharge|flow_rate|basin|basin_size|basin:area|catchment_area)$/;
+  /^(name(:[\w-]+)?|(alt|int|official|loc)_name|distance|length|waterway|wikidata|discharge|flow_rate|basin|basin_size|basin:area|catchment_area)$/;
 
 export function lineKind(tags: Tags): WayKind | null {
   return LINE_KINDS.has(tags.waterway) && tags.area !== 'yes' ? (tags.waterway as WayKind) : null;
@@ -57,4 +57,19 @@ export function keptTags(tags: Tags): Tags {
   return Object.fromEntries(
     Object.entries(tags).filter(([key, value]) => KEPT_KEYS.test(key) && value.trim() !== ''),
   );
+}
+
+const TYPICAL_POPULATION = new Map([
+  ['city', 100_000],
+  ['town', 10_000],
+  ['suburb', 2000],
+  ['village', 1000],
+  ['hamlet', 100],
+  ['locality', 1],
+]);
+
+/** How many people live in a named place, or null for anything else. */
+export function placeSize(tags: Tags): number | null {
+  const typical = TYPICAL_POPULATION.get(tags.place);
+  return typical && tags.name ? Number(tags.population) || typical : null;
 }

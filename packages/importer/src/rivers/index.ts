@@ -1,31 +1,21 @@
-import { type Named, type Way, WayFlag, isFlowing, mainStem, stemPath, wayLengthM } from '@river-length/core';
-import { firstBy, omit, sumBy } from 'remeda';
-import type { RawWay, StageContext, Tags } from '../stage';
-import { type Group, groupWays } from './grouping';
-import { findTopology } from './topology';
-import { UnionFind } from './unionFind';
+import { WayFlag } from '@river-length/core';
+import { omit } from 'remeda';
+import type { RawWay, StageContext } from '../stage';
+import { type TaggedWay, describeRiver } from './describe';
+import type { Group } from './grouping';
+import { mend } from './mend';
+import { relateRivers } from './relate';
+import { connectedSets } from './topology';
 import { placeWaters } from './waters';
 
-function namesOf(tags: Tags): Named {
-  const translated = Object.entries(tags).filter(
-    ([key, value]) => key.startsWith('name:') && value !== tags.name,
-  );
-  return {
-    name: tags.name ?? null,
-    names: Object.fromEntries(translated.map(([key, value]) => [key.slice('name:'.length), value])),
-  };
-}
-
-/** Groups the staged ways into rivers and writes them, one river in memory at a time. */
+/** Mends the staged ways, groups them into rivers and writes them, one river in memory at a time. */
 export function buildRivers(context: StageContext): void {
   const { staging, store, report, overview } = context;
-  const topology = findTopology(context);
+  const { topology, grouping } = mend(context);
   const { ids } = topology;
-  const { groups, groupsOfWay, sideStreams } = groupWays(topology, staging.relations());
-  const networks = new UnionFind(ids.length);
-  for (const touches of topology.junctions) for (const { way } of touches) networks.join(touches[0].way, way);
+  const { groups, groupsOfWay, sideStreams } = grouping;
 
-  const load = (index: number): Way & { tags: Tags } => {
+  const load = (index: number): TaggedWay => {
     const { id, kind, flags, tags, line } = staging.way(ids[index]) as RawWay;
     const more = (sideStreams.has(index) ? WayFlag.sideStream : 0) | (overview ? WayFlag.overview : 0);
     const riverIds = groupsOfWay[index].map((group) => group.id);
@@ -44,40 +34,12 @@ export function buildRivers(context: StageContext): void {
   const lengthsM = new Map<Group, number>();
   const advanceRivers = report.step('rivers', groups.length);
   for (const group of groups) {
-    const ways = group.ways.map(load);
-    const { stem, lengthM } = mainStem(ways);
-    const path = stemPath(stem, ways);
-    const longest = firstBy(ways, [wayLengthM, 'desc']) ?? ways[0];
-    const tags = {
-      ...(longest.name ? longest : (ways.find((way) => way.name) ?? longest)).tags,
-      ...group.tags,
-    };
-    store.addRiver({
-      river: {
-        id: group.id,
-        ...namesOf(tags),
-        kind: longest.kind,
-        lengthM,
-        allChannelsM: sumBy(ways, wayLengthM),
-        source: path[0],
-        mouth: path[path.length - 1],
-        overview,
-        directed: ways.some(isFlowing),
-        // Completeness needs evidence, and none is gathered.
-        complete: false,
-        flowsInto: null,
-        dropM: null,
-        elevationSource: null,
-        discharge: null,
-        basin: null,
-      },
-      stem,
-      ways,
-      tags,
-    });
-    advanceRivers(lengthsM.set(group, lengthM).size);
+    const draft = describeRiver(group, group.ways.map(load), overview);
+    store.addRiver(draft);
+    advanceRivers(lengthsM.set(group, draft.river.lengthM).size);
   }
 
+  const networks = connectedSets(topology);
   const advanceWays = report.step('lines', ids.length);
   ids.forEach((_, index) => {
     const riverLengthM = Math.max(...groupsOfWay[index].map((group) => lengthsM.get(group) ?? 0));
@@ -87,4 +49,5 @@ export function buildRivers(context: StageContext): void {
   report.count('ways', ids.length);
   report.count('rivers', groups.length);
   placeWaters(context);
+  relateRivers(context);
 }

@@ -1,6 +1,7 @@
 import { type River, SNAP_LIMIT_M, type Way, boxAround, boxesOverlap, snap } from '@river-length/core';
 import type { Pack, RiverQuery, Route, Stop, Tile, TileAddress } from '@river-length/protocol';
 import type { Store } from '../store';
+import { searchRivers } from '../search';
 import { riverIdsFor } from './elements';
 import { Unanswerable, route } from './route';
 
@@ -40,10 +41,12 @@ export function answerPack(store: Store, query: RiverQuery): Pack {
   });
 
   if (query.kind === 'route') return pack({ routes: [includeRoute(query.from, query.to)] });
-  if (query.kind !== 'around') {
-    for (const id of riverIdsFor(store, query))
-      include(id, query.kind === 'relation' ? query.bboxKey : undefined);
-    return pack({});
+  if (query.kind === 'name') return pack({ rivers: searchRivers(store, query.name) });
+  if (query.kind === 'relation') {
+    const [id] = riverIdsFor(store, query);
+    const keys = store.river(id)?.tiles;
+    include(id, query.bboxKey ?? (keys?.length === 1 ? keys[0] : undefined));
+    return pack({ outline: store.course(id)?.outline ?? undefined });
   }
 
   const tap = { lat: query.lat, lon: query.lon };

@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',
+    marginTop: 8,
   },
   words: { flexShrink: 1, paddingHorizontal: GUTTER + 4, paddingVertical: 10 },
 });

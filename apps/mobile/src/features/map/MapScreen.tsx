@@ -1,9 +1,11 @@
-import { OSM_CREDIT, boxOfPath } from '@river-length/core';
+import { OSM_CREDIT } from '@river-length/core';
 import { type DataInfo, MAP_TILES } from '@river-length/protocol';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { router, usePathname } from 'expo-router';
+import { useStore } from 'zustand';
 import { MapView } from '../../map/MapView';
 import { routeShape } from '../../map/layers';
 import type { MapViewProps } from '../../map/mapView.types';
@@ -12,15 +14,22 @@ import { Button } from '../../ui/Button';
 import { GUTTER, PANEL_WIDTH, useIsWide, useTheme } from '../../ui/theme';
 import { PIN_NAMES } from '../draft/draftStore';
 import { Hint } from './Hint';
+import { drawingOf, subjectOf } from './scene';
 
 const FRAME_MARGIN = 48;
 /** Room for the hint above a route, and for Clear below it. */
 const CONTROLS_HEIGHT = 90;
+const SEARCH_HEIGHT = 64;
 
 /** The home screen. `children` is the route's sheet, which lies over the live map. */
 export function MapScreen({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation('map');
-  const { servers } = useServices();
+  const { servers, scene } = useServices();
+  const { shown } = useStore(scene);
+  const path = usePathname();
+  const isSearching = path === '/search';
+  const isMeasuring = path === '/' || path === '/result';
+  const { t: searchWords } = useTranslation('search');
   const draft = useDraft();
   const { section } = draft;
   const theme = useTheme();
@@ -30,7 +39,7 @@ export function MapScreen({ children }: { children: ReactNode }): ReactElement {
   const [info, setInfo] = useState<DataInfo | null>(null);
   const [frame, setFrame] = useState<MapViewProps['frame']>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const hasSheet = section !== null && sheetHeight > 0;
+  const hasSheet = path !== '/' && !isSearching && sheetHeight > 0;
   const insets = {
     ...safe,
     left: safe.left + (isWide && hasSheet ? PANEL_WIDTH + GUTTER : 0),
@@ -44,22 +53,33 @@ export function MapScreen({ children }: { children: ReactNode }): ReactElement {
       : [];
   });
 
+  const subject = subjectOf(shown, section);
   const fit = useEffectEvent((opening: boolean): void => {
-    const box = opening ? pins.length === 0 && info?.box : section && boxOfPath(section.pathCoords);
+    const box = opening ? path === '/' && pins.length === 0 && info?.box : subject?.box();
     const padding = {
-      top: insets.top + CONTROLS_HEIGHT,
+      top: insets.top + SEARCH_HEIGHT + (isMeasuring ? CONTROLS_HEIGHT : FRAME_MARGIN),
       right: insets.right + FRAME_MARGIN,
-      bottom: Math.min(height / 2, insets.bottom + CONTROLS_HEIGHT),
+      bottom: Math.min(height * 0.6, insets.bottom + CONTROLS_HEIGHT),
       left: insets.left + FRAME_MARGIN,
     };
-    if (box) setFrame({ box, padding, opening });
+    // A found point goes to the very centre.
+    if (box)
+      setFrame({
+        box,
+        padding: shown && 'place' in shown ? { top: 0, right: 0, bottom: 0, left: 0 } : padding,
+        opening,
+      });
   });
   // Without it the map opens on the world, and measuring reports the failure.
   useEffect(() => void servers.info().then(setInfo, () => undefined), [servers]);
   useEffect(() => fit(true), [info]);
-  // Only when the sheet opens: a map that moved after each drag would fight the finger.
-  useEffect(() => void (hasSheet && fit(false)), [hasSheet]);
-  const route = useMemo(() => routeShape(section), [section]);
+  // Only for a new subject: a map that moved after each drag would fight the finger.
+  useEffect(() => {
+    // A moment later, once its sheet has been laid out.
+    const timer = hasSheet ? setTimeout(() => fit(false), 50) : undefined;
+    return () => clearTimeout(timer);
+  }, [hasSheet, subject?.id]);
+  const route = useMemo(() => routeShape(drawingOf(shown, section)), [shown, section]);
 
   const sides = { left: insets.left + GUTTER, right: insets.right + GUTTER };
   return (
@@ -67,25 +87,43 @@ export function MapScreen({ children }: { children: ReactNode }): ReactElement {
       <MapView
         tileUrl={servers.activeUrl() + MAP_TILES.path}
         route={route}
-        pins={pins}
+        pins={isMeasuring ? pins : []}
         frame={frame}
         insets={insets}
         credit={info?.credits.join(' · ') ?? OSM_CREDIT}
-        onTap={draft.tap}
+        onTap={(touch) => isMeasuring && draft.tap(touch)}
         onDrag={draft.drag}
       />
       <View style={[styles.overlay, sides, { top: safe.top + GUTTER }]}>
-        <Hint />
+        <View style={styles.search}>
+          {!isSearching && (
+            <Button
+              floating
+              label={searchWords('open')}
+              icon="search"
+              onPress={() => router.navigate('/search')}
+            />
+          )}
+        </View>
+        {isMeasuring && <Hint />}
       </View>
       <View style={[styles.overlay, { right: sides.right, bottom: insets.bottom + GUTTER }]}>
-        {pins.length > 0 && <Button floating label={t('clear')} icon="clear" onPress={draft.clear} />}
-        {draft.cleared && <Button floating label={t('undo')} icon="undo" onPress={draft.undoClear} />}
+        {isMeasuring && pins.length > 0 && (
+          <Button floating label={t('clear')} icon="clear" onPress={draft.clear} />
+        )}
+        {isMeasuring && draft.cleared && (
+          <Button floating label={t('undo')} icon="undo" onPress={draft.undoClear} />
+        )}
       </View>
       <View
-        onLayout={({ nativeEvent }) => setSheetHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => setSheetHeight(isSearching ? 0 : nativeEvent.layout.height)}
         style={[
           styles.overlay,
-          isWide ? { ...styles.panel, top: safe.top + GUTTER, left: safe.left + GUTTER } : styles.dock,
+          isSearching
+            ? StyleSheet.absoluteFill
+            : isWide
+              ? { ...styles.panel, top: safe.top + GUTTER, left: safe.left + GUTTER }
+              : styles.dock,
         ]}
       >
         {children}
@@ -96,7 +134,8 @@ export function MapScreen({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  search: { width: '100%', maxWidth: 480, alignSelf: 'center' },
   overlay: { position: 'absolute', pointerEvents: 'box-none' },
   panel: { width: PANEL_WIDTH, maxHeight: '92%' },
-  dock: { left: 0, right: 0, bottom: 0, maxHeight: '75%' },
+  dock: { left: 0, right: 0, bottom: 0, maxHeight: '60%' },
 });

@@ -1,13 +1,15 @@
-import { type Named, type Section, type TravelMode, hoursAndMinutes, nameIn } from '@river-length/core';
+import {
+  type LatLon,
+  type Named,
+  type Section,
+  type TravelMode,
+  hoursAndMinutes,
+  nameIn,
+} from '@river-length/core';
 import type { TFunction } from 'i18next';
+import type { Figure } from '../../ui/FigureRows';
 
 type Words = TFunction<'result'>;
-
-export interface Figure {
-  label: string;
-  value: string;
-  source?: string;
-}
 
 const MISSING = '—';
 const MODES: readonly TravelMode[] = ['kayak', 'sup', 'walk'];
@@ -23,8 +25,37 @@ export function lengthText(t: Words, metres: number): string {
   });
 }
 
-export function riverTitle(t: Words, river: Named | undefined, language: string): string {
-  return (river && nameIn(river, language)) ?? t('unnamed');
+/** A nameless river is shown by what it flows into. */
+export function riverTitle(
+  t: Words,
+  river: (Named & { flowsInto?: Named | null }) | undefined,
+  language: string,
+): string {
+  const into = river?.flowsInto && nameIn(river.flowsInto, language);
+  return (river && nameIn(river, language)) ?? (into ? t('tributary', { river: into }) : t('unnamed'));
+}
+
+export function boundText(t: Words, figure: string, isLowerBound: boolean): string {
+  return isLowerBound ? t('atLeast', { figure }) : figure;
+}
+
+export function heightText(t: Words, metres: number | null): string {
+  return metres === null ? MISSING : t('metres', { value: Math.round(metres) });
+}
+
+export function meanText(t: Words, unit: 'flow' | 'area', value: number | null | undefined): string {
+  return value ? t('about', { figure: t(unit, { value: significant(value, 2) }) }) : t('notAvailable');
+}
+
+export function sourceText(
+  t: Words,
+  id: Section['sources'][keyof Section['sources']] | undefined,
+): string | undefined {
+  return id ? t(`source.${id}`) : undefined;
+}
+
+export function pointText({ lat, lon }: LatLon): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
 
 function durationText(t: Words, totalMinutes: number): string {
@@ -41,15 +72,7 @@ export function sectionFigures(
   t: Words,
   section: Section,
 ): { length: string; times: Figure[]; details: Figure[] } {
-  const bound = (figure: string): string => (section.lowerBound ? t('atLeast', { figure }) : figure);
-  const height = (metres: number | null): string =>
-    metres === null ? MISSING : t('metres', { value: Math.round(metres) });
-  const mean = (key: 'flow' | 'area', value: number | null): string =>
-    value === null ? t('notAvailable') : t('about', { figure: t(key, { value: significant(value, 2) }) });
-  const source = (key: keyof Section['sources']): string | undefined => {
-    const id = section.sources[key];
-    return id ? t(`source.${id}`) : undefined;
-  };
+  const bound = (figure: string): string => boundText(t, figure, section.lowerBound);
   const { gradientMPerKm } = section;
   return {
     length: bound(lengthText(t, section.channelLengthM)),
@@ -60,16 +83,28 @@ export function sectionFigures(
     details: [
       { label: t('straight'), value: lengthText(t, section.straightM) },
       { label: t('sinuosity'), value: bound(section.sinuosity.toFixed(2)) },
-      { label: t('drop'), value: height(section.dropM), source: source('elevation') },
+      {
+        label: t('drop'),
+        value: heightText(t, section.dropM),
+        source: sourceText(t, section.sources.elevation),
+      },
       {
         label: t('gradient'),
         value:
           gradientMPerKm === null ? MISSING : t('perKilometre', { value: significant(gradientMPerKm, 2) }),
       },
-      { label: t('elevationA'), value: height(section.elevAM) },
-      { label: t('elevationB'), value: height(section.elevBM) },
-      { label: t('discharge'), value: mean('flow', section.dischargeM3s), source: source('discharge') },
-      { label: t('basin'), value: mean('area', section.basinKm2), source: source('basin') },
+      { label: t('elevationA'), value: heightText(t, section.elevAM) },
+      { label: t('elevationB'), value: heightText(t, section.elevBM) },
+      {
+        label: t('discharge'),
+        value: meanText(t, 'flow', section.dischargeM3s),
+        source: sourceText(t, section.sources.discharge),
+      },
+      {
+        label: t('basin'),
+        value: meanText(t, 'area', section.basinKm2),
+        source: sourceText(t, section.sources.basin),
+      },
     ],
   };
 }

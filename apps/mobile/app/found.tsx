@@ -1,0 +1,1 @@
+export { FoundSheet as default } from '../src/features/search/FoundSheet';

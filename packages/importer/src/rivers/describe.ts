@@ -1,0 +1,94 @@
+import {
+  type Named,
+  type Way,
+  WayFlag,
+  foldName,
+  isFlowing,
+  isUnmapped,
+  mainStem,
+  stemLegs,
+  stemPath,
+  walkLengthM,
+  wayLengthM,
+} from '@river-length/core';
+import type { RiverDraft } from '@river-length/store';
+import { firstBy, sumBy, uniqueBy } from 'remeda';
+import type { Tags } from '../stage';
+import type { Group } from './grouping';
+
+export type TaggedWay = Way & { tags: Tags };
+
+/** A stem under this share of the river's own length tag is not the whole river. */
+const WHOLE_SHARE = 0.8;
+const METRES_PER_UNIT: Record<string, number> = { km: 1000, mi: 1609.344, m: 1 };
+
+/** Names that the ways bear, as across a border, are kept so that search finds them. */
+function namesOf(tags: Tags, ways: readonly TaggedWay[]): Named {
+  const names: Record<string, string> = {};
+  for (const [key, value] of Object.entries(tags))
+    if (key.startsWith('name:') && value !== tags.name) names[key.slice('name:'.length)] = value;
+  const known = new Set([tags.name ?? '', ...Object.values(names)].map(foldName));
+  const others = [
+    tags.alt_name,
+    tags.int_name,
+    tags.official_name,
+    tags.loc_name,
+    ...ways.map(({ name }) => name),
+  ].flatMap((name) => name?.split(';') ?? []);
+  uniqueBy(others, foldName)
+    .filter((name) => !known.has(foldName(name)))
+    .forEach((name, index) => (names[`other:${index}`] = name));
+  return { name: tags.name ?? null, names };
+}
+
+/** `distance` is in kilometres by default and `length` in metres, but mappers write kilometres in both. */
+function taggedLengthM({ distance, length }: Tags): number {
+  const [, value, unit = 'km'] = /^(\d+(?:\.\d+)?) *(km|mi|m)?$/.exec(distance ?? length ?? '') ?? [];
+  return Number(value) * METRES_PER_UNIT[unit];
+}
+
+/** What a river's own ways tell of it. */
+export function describeRiver(
+  { id, relation }: Group,
+  ways: readonly TaggedWay[],
+  overview: boolean,
+): RiverDraft {
+  const { stem, lengthM } = mainStem(ways);
+  const path = stemPath(stem, ways);
+  const own = ways.filter(({ riverIds }) => riverIds[0] === id);
+  const leading = firstBy(own, ({ name }) => name === null, [wayLengthM, 'desc']) ?? ways[0];
+  const tags = { ...leading.tags, ...relation?.tags };
+  const statedM = taggedLengthM(relation?.tags ?? {});
+  const fallsShort = lengthM < WHOLE_SHARE * statedM;
+  const mainM = sumBy(
+    own.filter(({ flags }) => !(flags & WayFlag.sideStream)),
+    wayLengthM,
+  );
+  const river: RiverDraft['river'] = {
+    id,
+    ...namesOf(
+      tags,
+      own.filter(({ flags }) => !(flags & WayFlag.sideStream)),
+    ),
+    kind: leading.kind,
+    lengthM,
+    allChannelsM: sumBy(ways, wayLengthM),
+    unmappedM: walkLengthM(stemLegs(stem, ways).filter(({ way }) => isUnmapped(way))),
+    taggedLengthM: fallsShort ? statedM : null,
+    source: path[0],
+    mouth: path[path.length - 1],
+    overview,
+    directed: ways.some(isFlowing),
+    // A stem that leaves out much of the main stream has a break in it.
+    complete:
+      relation !== null && !relation.lacksMainMembers && !fallsShort && lengthM >= WHOLE_SHARE * mainM,
+    region: null,
+    fromHeadwaterM: null,
+    flowsInto: null,
+    dropM: null,
+    elevationSource: null,
+    discharge: null,
+    basin: null,
+  };
+  return { river, stem, ways: [...ways], tags };
+}

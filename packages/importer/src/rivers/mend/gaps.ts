@@ -1,0 +1,83 @@
+import {
+  boxAround,
+  haversineM,
+  isSnappable,
+  lineFromPath,
+  nearestOnLine,
+  pointOnLine,
+  vertexAt,
+} from '@river-length/core';
+import { firstBy, sortBy } from 'remeda';
+import { connectedSets } from '../topology';
+import { type LooseEnd, REACH_M, type Workshop } from './workshop';
+
+/** A way this close along the water is where a loose end came from, not where it goes. */
+const ALREADY_NEAR_M = 4 * REACH_M;
+const RIVER_GAP_M = 5000;
+const STREAM_GAP_M = 1000;
+
+function touchedWays({ topology }: Workshop, start: number): Set<number> {
+  const touched = new Set([start]);
+  const queue = [{ way: start, alongM: 0 }];
+  for (const { way, alongM } of queue) {
+    for (const { way: next } of topology.meetings[way].flat()) {
+      if (touched.has(next)) continue;
+      touched.add(next);
+      const nextM = alongM + topology.lengthsM[way];
+      if (nextM < ALREADY_NEAR_M) queue.push({ way: next, alongM: nextM });
+    }
+  }
+  return touched;
+}
+
+/** A loose downstream end, or either end of a canal, joins a waterway within reach. A source never reaches out. */
+export function tieLooseEnds(shop: Workshop): void {
+  const { kinds } = shop.topology;
+  const joined = new Set<string>();
+  kinds.forEach((kind, way) => {
+    for (const side of kind === 'canal' ? (['start', 'end'] as const) : (['end'] as const)) {
+      const end = shop.looseEnd(way, side);
+      if (!end) continue;
+      const touched = touchedWays(shop, way);
+      const candidates = shop.waysIn(boxAround(end.point, REACH_M)).flatMap((other) => {
+        const line = !touched.has(other) && !joined.has(`${other} ${way}`) && shop.way(other).line;
+        const place = line && nearestOnLine(line, end.point, REACH_M);
+        return line && place ? [{ other, line, place }] : [];
+      });
+      const best = firstBy(
+        candidates,
+        ({ other }) => !shop.sameRiver(way, other),
+        ({ other }) => !isSnappable({ kind: kinds[other] }),
+        ({ place }) => place.offsetM,
+      );
+      if (!best) continue;
+      const point = vertexAt(lineFromPath([pointOnLine(best.line, best.place)]), 0);
+      shop.insertVertex(best.other, best.place.segment, point);
+      joined.add(`${way} ${best.other}`);
+      shop.draw('gap', end, [end.point, point], 'loose ends joined');
+    }
+  });
+}
+
+/** Pieces of one relation or one name join, downstream end to upstream end, the shortest gaps first. */
+export function joinPieces(shop: Workshop): void {
+  const { topology, grouping } = shop;
+  const pieces = connectedSets(topology, (first, second) => shop.sameRiver(first, second));
+  const gaps: { from: LooseEnd; to: LooseEnd; lengthM: number }[] = [];
+  topology.kinds.forEach((kind, way) => {
+    const from = isSnappable({ kind }) && shop.looseEnd(way, 'end');
+    if (!from) return;
+    const limitM = kind === 'stream' ? STREAM_GAP_M : RIVER_GAP_M;
+    for (const other of shop.waysIn(boxAround(from.point, limitM))) {
+      const to =
+        shop.sameRiver(way, other) && !grouping.sideStreams.has(other) && shop.looseEnd(other, 'start');
+      if (to && haversineM(from.point, to.point) <= limitM)
+        gaps.push({ from, to, lengthM: haversineM(from.point, to.point) });
+    }
+  });
+  for (const { from, to } of sortBy(gaps, ({ lengthM }) => lengthM)) {
+    if (pieces.find(from.way) === pieces.find(to.way) || !shop.looseEnd(from.way, 'end')) continue;
+    pieces.join(from.way, to.way);
+    shop.draw('gap', from, [from.point, to.point], 'gaps bridged');
+  }
+}

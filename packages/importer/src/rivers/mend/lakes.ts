@@ -1,0 +1,49 @@
+import { boxAround, boxOfLine, distanceToRingsM, isSnappable, joinBoxes } from '@river-length/core';
+import { firstBy } from 'remeda';
+import { connectedSets } from '../topology';
+import { waterPaths } from './waterPath';
+import { type LooseEnd, REACH_M, type Workshop } from './workshop';
+
+/** Crosses each lake with no line from every inflow to its outflow. */
+export function crossLakes(shop: Workshop): void {
+  const { kinds, lengthsM } = shop.topology;
+  const networks = connectedSets(shop.topology);
+  for (const { kind, rings } of shop.context.staging.waters()) {
+    if (kind !== 'lake') continue;
+    const { south, west, north, east } = rings.map(boxOfLine).reduce(joinBoxes);
+    const corners = [
+      boxAround({ lat: south, lon: west }, REACH_M),
+      boxAround({ lat: north, lon: east }, REACH_M),
+    ];
+    const near = shop
+      .waysIn({ ...corners[0], north: corners[1].north, east: corners[1].east })
+      .filter((way) => isSnappable({ kind: kinds[way] }));
+    const atLake = (side: LooseEnd['side']): LooseEnd[] =>
+      near
+        .flatMap((way) => shop.looseEnd(way, side) ?? [])
+        .filter(({ point }) => distanceToRingsM(rings, point, REACH_M) <= REACH_M);
+    const inflows = atLake('end');
+    // A brook that rises by the shore and runs into the lake is no outflow.
+    const outflows =
+      inflows.length === 0
+        ? []
+        : atLake('start').filter(({ way }) => !inflows.some((inflow) => inflow.way === way));
+    const outflow = firstBy(
+      outflows,
+      ({ way }) => !inflows.some((inflow) => shop.sameRiver(inflow.way, way)),
+      ({ way }) => kinds[way] !== 'river',
+      ({ way }) => -lengthsM[way],
+    );
+    if (!outflow) continue;
+    const pathBetween = waterPaths(rings);
+    for (const inflow of inflows) {
+      if (
+        networks.find(inflow.way) === networks.find(outflow.way) &&
+        !shop.sameRiver(inflow.way, outflow.way)
+      )
+        continue;
+      const path = shop.looseEnd(inflow.way, 'end') && pathBetween(inflow.point, outflow.point);
+      if (path) shop.draw('lake_crossing', inflow, path, 'lake crossings drawn');
+    }
+  }
+}
