@@ -13,6 +13,11 @@ const BIRCH_RELATION = {
   members: [1, 2].map((ref) => ({ type: 'way', ref })),
 };
 
+/** An SRTM tile that falls a metre with each cell to the east. */
+const SLOPE = Buffer.from(
+  Int16Array.from({ length: 1201 ** 2 }, (_, cell) => 1300 - (cell % 1201)).buffer,
+).swap16();
+
 async function serve(...args: string[]) {
   const child = spawn(process.execPath, [COMMAND, 'serve', '--port', '0', ...args], {
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -29,7 +34,9 @@ export const test = base.extend<{ servers: { primary: Served; fallback: Served }
     mkdirSync(info.outputDir, { recursive: true });
     const [source, db] = ['json', 'db'].map((extension) => info.outputPath(`${browserName}.${extension}`));
     writeFileSync(source, JSON.stringify({ elements: [...BIRCH, BIRCH_RELATION] }));
-    execFileSync(process.execPath, [COMMAND, 'import', source, '--out', db]);
+    const terrain = info.outputPath('N00E020.hgt');
+    writeFileSync(terrain, SLOPE);
+    execFileSync(process.execPath, [COMMAND, 'import', source, '--terrain', terrain, '--out', db]);
     const fallback = await serve('--db', db);
     const primary = await serve('--db', db, '--web', '--fallback', fallback.url);
     await provide({ primary, fallback });
@@ -56,7 +63,8 @@ export async function tap(page: Page, place: Xy) {
   await page.mouse.click(x, y);
 }
 
-export const pin = (page: Page, name: string) => page.getByRole('img', { name: `Pin ${name}` });
+export const pin = (page: Page, name: string) =>
+  page.getByRole('img', { name: name.length > 1 ? name : `Pin ${name}` });
 
 /** Waits for the camera's move to a new result to start and to end. */
 export async function cameraRests(page: Page) {

@@ -29,13 +29,16 @@ async function shapesOnly(name: string): Promise<FeatureCollection> {
 function riverLines({ properties, geometry }: Feature): Feature[] {
   const clean = (value: unknown): string => String(value ?? '').replaceAll('\0', '').trim();
   const name = clean(properties?.name_en) || clean(properties?.name);
-  const parts: Position[][] = geometry.type === 'LineString' ? [geometry.coordinates] : (geometry as MultiLineString).coordinates;
+  const languages = Object.keys(properties ?? {}).filter((key) => /^name_([a-z]{2}|zht)$/.test(key));
+const names = Object.fromEntries(languages.map((key) => [key.replace('_zht', '_zh-Hant').replace('_', ':'), clean(properties?.[key])]));
+const parts: Position[][] = geometry.type === 'LineString' ? [geometry.coordinates] : (geometry as MultiLineString).coordinates;
   return parts.map((coordinates) => {
     const direction = directionByTerrain(grid, coordinates.map(([lon, lat]) => ({ lat, lon })));
     const tags = {
       waterway: clean(properties?.featurecla) === 'Lake Centerline' ? 'flowline' : 'river',
       name,
-      flow_direction: direction === null ? 'unknown' : direction === 'downstream' ? 'forward' : 'backward',
+...names,
+flow_direction: direction === null ? 'unknown' : direction === 'downstream' ? 'forward' : 'backward',
     };
     return { type: 'Feature', properties: tags, geometry: { type: 'LineString', coordinates } };
   });

@@ -87,6 +87,12 @@ describe('gaps', () => {
     ).rejects.toMatchObject(DIFFERENT);
   });
 
+  test('are bridged between pieces of unknown direction, drawn head to head', async () => {
+    const tags = river('Gap', { flow_direction: 'unknown' });
+    const rivers = await found('gap', straight(1, tags, 0, 3000), straight(2, tags, 9000, 3800));
+    expect(rivers.map(({ lengthM }) => Math.round(lengthM))).toEqual([9000]);
+  });
+
   test('close between a mouth and the middle of a segment', async () => {
     expect(
       km(

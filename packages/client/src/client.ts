@@ -18,6 +18,7 @@ import {
 } from '@river-length/core';
 import { LIMITS, type Route, type Stop } from '@river-length/protocol';
 import { type Piece, RiverCache } from './cache';
+import { withHeights } from './heights';
 import { Loader } from './loader';
 import type { Backend, CacheStorage, MeasureOptions, RiverClient, SnapOptions } from './types';
 import { type Waters, rememberWaters } from './waters';
@@ -180,12 +181,15 @@ export function createRiverClient({
     if (!found?.walk)
       throw new Refusal('network', { detail: 'the waters between the pins could not be loaded' });
     if (loadsWholeRivers) for (const { river } of [from, to]) loader.completeLater(river.id);
-    return describeSection({
+    const section = describeSection({
       stops: [from, to],
       walks: [found.walk.legs],
       river: (id) => found.waters.river(id),
       speeds,
     });
+    // Our own servers' rivers carry every height that the terrain can support.
+    const isBare = found.waters.pieces.every(({ tile }) => !tile);
+    return isBare && backend.elevation ? withHeights(section, backend.elevation) : section;
   }
 
   return { snap: snapTap, measure, ...wholeRivers(backend, cache, loader), settled: () => loader.settled() };

@@ -7,6 +7,7 @@ import {
   dataInfoSchema,
   decodeLine,
   elementsSchema,
+  elevationSchema,
   packSchema,
   placesSchema,
   tilePath,
@@ -105,6 +106,10 @@ export function createServers({ urls, fetch, timeoutMs = 12_000, silenceMs = 300
     places: {
       search: (text) =>
         request(`/places?q=${encodeURIComponent(text)}`, {}, (body) => placesSchema.parse(body).places),
+    },
+    elevation: {
+      getElevation: (lat, lon) =>
+        request(`/elevation?lat=${lat}&lon=${lon}`, {}, (body) => elevationSchema.parse(body).elevationM),
     },
     activeUrl: () => active,
   };

@@ -1,4 +1,13 @@
-import type { Box, LatLon, Pin, PlaceSearch, River, Section, Speeds } from '@river-length/core';
+import type {
+  Box,
+  ElevationSource,
+  LatLon,
+  Pin,
+  PlaceSearch,
+  River,
+  Section,
+  Speeds,
+} from '@river-length/core';
 import type { DataInfo, Elements, Pack, RiverQuery, Tile, TileAddress } from '@river-length/protocol';
 
 /** A row of the river cache, without its body. */
@@ -25,6 +34,8 @@ export interface CacheStorage {
 export interface Backend {
   query(query: RiverQuery, signal?: AbortSignal): Promise<Pack | Elements>;
   tile(address: TileAddress, signal?: AbortSignal): Promise<Tile>;
+  /** For pins on a server that sends no profiles. */
+  elevation?: ElevationSource;
 }
 
 export interface Servers extends Backend {
@@ -53,6 +64,7 @@ export interface WholeRiver {
   stem: LatLon[];
   /** Every line of the river, side arms included; empty until every tile is in. */
   channels: LatLon[][];
+  profile: Section['profile'];
   loadedTiles: number;
 }
 

@@ -1,4 +1,12 @@
-import { Refusal, type River, mainStem, pathFromLine, stemPath } from '@river-length/core';
+import {
+  Refusal,
+  type River,
+  mainStem,
+  pathFromLine,
+  profileOf,
+  stemLegs,
+  stemPath,
+} from '@river-length/core';
 import { LIMITS, decodeLine } from '@river-length/protocol';
 import type { RiverCache } from './cache';
 import type { Loader } from './loader';
@@ -25,9 +33,11 @@ export function wholeRivers(
     const river = pieces[0]?.tile?.river;
     if (!river || pieces.length < river.tiles.length) return null;
     const ways = pieces.flatMap((piece) => piece.ways).sort((first, second) => first.id - second.id);
+    const { stem } = mainStem(ways);
     return {
       river,
-      stem: stemPath(mainStem(ways).stem, ways),
+      stem: stemPath(stem, ways),
+      profile: river.dropM === null ? [] : profileOf(stemLegs(stem, ways)),
       channels: ways.map(({ line }) => pathFromLine(line)),
       loadedTiles: pieces.length,
     };
@@ -44,6 +54,7 @@ export function wholeRivers(
         river,
         stem,
         channels: [],
+        profile: [],
         loadedTiles: river.tiles.length - loader.missingTiles(river).length,
       });
     report();

@@ -28,10 +28,7 @@ export function runRiver(text: string, flags: QueryFlags): Promise<void> {
     if (!river) throw new Refusal('no-match');
     if (format === 'text') return asText(river, language);
     if (format !== 'json') {
-      const track = riverTrack(
-        { ...(await client.loadRiver(river.id)), profile: [] },
-        { time: new Date().toISOString() },
-      );
+      const track = riverTrack(await client.loadRiver(river.id), { time: new Date().toISOString() });
       return format === 'gpx' ? toGpx(track) : toKml(track);
     }
     const { lengthM, allChannelsM, complete, source, mouth, dropM } = river;

@@ -13,8 +13,8 @@ export const scratch = mkdtempSync(join(tmpdir(), 'river-length-'));
 afterAll(() => rmSync(scratch, { recursive: true, force: true }));
 let count = 0;
 
-export function saved(content: string | Uint8Array) {
-  const file = join(scratch, `source-${count++}`);
+export function saved(content: string | Uint8Array, name = `source-${count++}`) {
+  const file = join(scratch, name);
   writeFileSync(file, content);
   return file;
 }
@@ -39,7 +39,9 @@ export async function imported(sources: string[], more: Partial<ImportOptions> =
   };
 }
 
-export const drawn = (...elements: object[]) => imported([saved(JSON.stringify({ elements }))]);
+export const drawnWith = (more: Partial<ImportOptions>, ...elements: object[]) =>
+  imported([saved(JSON.stringify({ elements }))], more);
+export const drawn = (...elements: object[]) => drawnWith({}, ...elements);
 
 export const km = ({ channelLengthM }: { channelLengthM: number }) =>
   Number((channelLengthM / 1000).toFixed(2));

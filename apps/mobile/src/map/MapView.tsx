@@ -86,10 +86,10 @@ export function MapView({ tileUrl, route, pins, frame, insets, onTap, onDrag }: 
         // Android draws a pin's view once, to a bitmap, so a new look needs a new key.
         <Mapbox.PointAnnotation
           key={`${pin.name} ${pin.pending} ${theme.dark}`}
-          id={pin.name}
+          id={pin.name ?? 'marker'}
           coordinate={[pin.point.lon, pin.point.lat]}
-          draggable
-          onDragEnd={({ geometry }) => onDrag(pin.name, touch(geometry.coordinates))}
+          draggable={pin.name !== null}
+          onDragEnd={({ geometry }) => pin.name && onDrag(pin.name, touch(geometry.coordinates))}
         >
           <PinBadge pin={pin} />
         </Mapbox.PointAnnotation>

@@ -33,10 +33,12 @@ function PinMarker({
   onDrag: MapViewProps['onDrag'];
 }): ReactElement {
   const [marker] = useState(() =>
-    new Marker({ element: document.createElement('div'), draggable: true }).setLngLat(pin.point),
+    new Marker({ element: document.createElement('div'), draggable: pin.name !== null }).setLngLat(pin.point),
   );
-  const dropped = useEffectEvent(() =>
-    onDrag(pin.name, touchAt({ lat: marker.getLngLat().lat, lon: marker.getLngLat().lng }, map.getZoom())),
+  const dropped = useEffectEvent(
+    () =>
+      pin.name &&
+      onDrag(pin.name, touchAt({ lat: marker.getLngLat().lat, lon: marker.getLngLat().lng }, map.getZoom())),
   );
   useEffect(() => {
     marker.addTo(map).on('dragend', () => dropped());
@@ -126,7 +128,7 @@ export function MapView({
           </Text>
         </a>
       </div>
-      {map && pins.map((pin) => <PinMarker key={pin.name} map={map} pin={pin} onDrag={onDrag} />)}
+      {map && pins.map((pin) => <PinMarker key={pin.label} map={map} pin={pin} onDrag={onDrag} />)}
     </>
   );
 }

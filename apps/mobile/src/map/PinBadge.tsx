@@ -20,6 +20,7 @@ export function PinBadge({ pin }: { pin: MapPin }): ReactElement {
           styles.centred,
           styles.badge,
           { backgroundColor: pin.pending ? theme.secondary : theme.route, borderColor: theme.surface },
+          !pin.name && [styles.dot, { backgroundColor: theme.action }],
         ]}
       >
         <Text kind="strong" tone="surface" allowFontScaling={false} selectable={false}>
@@ -32,6 +33,7 @@ export function PinBadge({ pin }: { pin: MapPin }): ReactElement {
 
 const styles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
+  dot: { width: PIN_SIZE / 2, height: PIN_SIZE / 2 },
   target: { width: PIN_TARGET, height: PIN_TARGET },
   badge: { ...FLOATING, width: PIN_SIZE, height: PIN_SIZE, borderRadius: PIN_SIZE / 2, borderWidth: 3 },
 });

@@ -10,7 +10,8 @@ export interface Insets {
 }
 
 export interface MapPin {
-  name: PinName;
+  /** Null for the profile's marker, which cannot be dragged. */
+  name: PinName | null;
   label: string;
   point: LatLon;
   /** Not snapped yet. */

@@ -20,7 +20,7 @@ export function createServices(): Services {
     servers,
     client,
     draft: createDraftStore(client),
-    scene: createStore<Scene>(() => ({ shown: null })),
+    scene: createStore<Scene>(() => ({ shown: null, marker: null })),
   };
 }
 

@@ -18,7 +18,7 @@ export function coarserSource(first: ElevationSourceId, second: ElevationSourceI
 }
 
 /** The coarse grid's cells are 9 km wide: over a shorter reach it shows the hills, not the river. */
-const COARSE_MIN_STRAIGHT_M = 50_000;
+export const COARSE_MIN_STRAIGHT_M = 50_000;
 /** It is 76 m too high in the Elbe's gorge, so only a drop of several times its error is worth showing. */
 const COARSE_MIN_DROP_M = 4 * ELEVATION_ERROR_M.coarse;
 

@@ -23,10 +23,6 @@ export function walkLengthM(legs: readonly Leg[]): number {
   return legs.reduce((sum, leg) => sum + legLengthM(leg), 0);
 }
 
-export function reverseLegs(legs: readonly Leg[]): Leg[] {
-  return legs.map(({ way, fromM, toM }) => ({ way, fromM: toM, toM: fromM })).reverse();
-}
-
 export function pointOnWay(way: Way, atM: number): LatLon {
   const distancesM = wayDistancesM(way);
   const index = spanIndex(distancesM, atM);

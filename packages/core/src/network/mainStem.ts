@@ -17,12 +17,20 @@ function isSideStream(graph: Graph, arc: number): boolean {
   return (graph.ways[graph.edgeWay[arc >> 1]].flags & WayFlag.sideStream) !== 0;
 }
 
-/** The nodes where every arc leaves as drawn (`parity` 0: sources) or against it (1: outlets). */
-function looseEnds({ nodeCount, firstArc, nodeArcs }: Graph, parity: number): number[] {
+/** Canals and lines of unchecked direction may be drawn either way. */
+function isAgainstFlow({ ways, edgeWay }: Graph, arc: number): boolean {
+  const { kind, flags } = ways[edgeWay[arc >> 1]];
+  return (arc & 1) === 1 && kind !== 'canal' && !(flags & WayFlag.noDirection);
+}
+
+/** The nodes that water only leaves (`turn` 0: sources) or only reaches (1: outlets). */
+function looseEnds(graph: Graph, turn: number): number[] {
   const ends: number[] = [];
-  for (let node = 0; node < nodeCount; node++) {
-    const arcs = nodeArcs.subarray(firstArc[node], firstArc[node + 1]);
-    if (arcs.length > 0 && arcs.every((arc) => (arc & 1) === parity)) ends.push(node);
+  for (let node = 0; node < graph.nodeCount; node++) {
+    const arcs = graph.nodeArcs.subarray(graph.firstArc[node], graph.firstArc[node + 1]);
+    const isEnd =
+      arcs.length === 1 ? !isAgainstFlow(graph, arcs[0] ^ turn) : arcs.every((arc) => (arc & 1) === turn);
+    if (arcs.length > 0 && isEnd) ends.push(node);
   }
   return ends;
 }
@@ -46,7 +54,7 @@ export function mainStem(ways: readonly Way[]): MainStem {
     (_, arc) =>
       graph.edgeLengthM[arc >> 1] *
       (isSideStream(graph, arc) ? SIDE_STREAM_COST : 1) *
-      (arc & 1 ? AGAINST_FLOW_COST : 1),
+      (isAgainstFlow(graph, arc) ? AGAINST_FLOW_COST : 1),
   );
   const finder = new PathFinder(graph);
   const outlets = looseEnds(graph, 1);
@@ -55,13 +63,15 @@ export function mainStem(ways: readonly Way[]): MainStem {
   let bestM = -Infinity;
   for (const node of looseEnds(graph, 0).slice(0, MOST_SOURCES)) {
     finder.run(arcCosts, [{ node, cost: 0 }]);
-    for (const outlet of outlets.filter((end) => finder.costs[end] < Infinity)) {
+    for (const outlet of outlets.filter((end) => end !== node && finder.costs[end] < Infinity)) {
       const arcs = finder.arcsTo(outlet);
       const mainM = arcs.reduce(
         (sum, arc) => sum + graph.edgeLengthM[arc >> 1] * (isSideStream(graph, arc) ? 1e-6 : 1),
         0,
       );
-      if (mainM > bestM) [best, bestM] = [arcs, mainM];
+      // Of a walk and its reverse, the one with the flow is cheaper.
+      const scoreM = mainM - finder.costs[outlet] * 1e-9;
+      if (scoreM > bestM) [best, bestM] = [arcs, scoreM];
     }
   }
   return {

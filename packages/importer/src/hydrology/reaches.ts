@@ -82,7 +82,7 @@ export async function collectReaches(
 
 /** Basins grow roughly with the square of a river's length (Hack's law). These bounds leave a wide margin. */
 function suitsSize({ river }: Stem, reach: Reach, atM: number): boolean {
-  const aboveKm = (atM + Math.max(0, 0 - (river.fromHeadwaterM ?? river.lengthM))) / 1000;
+  const aboveKm = (atM + Math.max(0, (river.fromHeadwaterM ?? 0) - river.lengthM)) / 1000;
   const mostKm2 = river.complete ? 100 + 5 * aboveKm ** 2 : Infinity;
   return reach.basin >= 0.02 * (atM / 1000) ** 1.6 && reach.basin <= mostKm2;
 }

@@ -1,6 +1,7 @@
 import {
   type Box,
   type Line,
+  WayFlag,
   type WayKind,
   boxOfLine,
   lineLengthM,
@@ -24,6 +25,8 @@ export interface Topology {
   foldedNames: string[];
   joints: number[][];
   kinds: WayKind[];
+  /** Drawn in no particular direction. */
+  undirected: boolean[];
   lengthsM: number[];
   boxes: Box[];
   /** For each way, who else is at its first vertex and at its last (itself included), if anyone is. */
@@ -53,6 +56,7 @@ export function findTopology({ staging, report }: StageContext): Topology {
     ids: [],
     foldedNames: [],
     kinds: [],
+    undirected: [],
     lengthsM: [],
     boxes: [],
     ends: [],
@@ -61,7 +65,7 @@ export function findTopology({ staging, report }: StageContext): Topology {
     junctions: Array.from(shared, () => []),
   };
   const advance = report.step('junctions', staging.wayCount);
-  for (const { id, kind, tags, line } of staging.ways()) {
+  for (const { id, kind, flags, tags, line } of staging.ways()) {
     const way = topology.ids.push(id) - 1;
     const joints: number[] = [];
     const ends: Topology['ends'][number] = { start: [], end: [] };
@@ -79,6 +83,7 @@ export function findTopology({ staging, report }: StageContext): Topology {
     topology.foldedNames.push(foldName(tags.name ?? ''));
     topology.joints.push(joints);
     topology.kinds.push(kind);
+    topology.undirected.push(kind === 'canal' || (flags & WayFlag.noDirection) !== 0);
     topology.lengthsM.push(lineLengthM(line));
     topology.boxes.push(boxOfLine(line));
     topology.ends.push(ends);

@@ -10,6 +10,7 @@ const BEST_ZOOM = 12;
 /** Where an archive lacks a tile, this many coarser levels may stand in. */
 const FALLBACK_ZOOMS = 2;
 const COARSEST_ZOOM = 10;
+const TILE_DEGREES = 360 / 2 ** COARSEST_ZOOM;
 const TERRARIUM_ZERO_M = 32_768;
 
 function fileSource(path: string): Source {
@@ -82,7 +83,13 @@ export async function openTerrarium(name: string): Promise<TerrainSource> {
     id: 'terrarium',
     name,
     credit: `Elevation: ${metadata.attribution?.replace(/<[^>]*>/g, '').replaceAll('&copy;', '©') ?? basename(name)}`,
-    box: { south: header.minLat, west: header.minLon, north: header.maxLat, east: header.maxLon },
+    // An extract's bounds are what was asked for; its tiles are whole, and reach farther.
+    box: {
+      south: header.minLat - TILE_DEGREES,
+      west: header.minLon - TILE_DEGREES,
+      north: header.maxLat + TILE_DEGREES,
+      east: header.maxLon + TILE_DEGREES,
+    },
     tileOf: (point) => {
       const [x, y] = tilePosition(point, finest);
       return Math.floor(y) * 2 ** finest + Math.floor(x);

@@ -25,7 +25,7 @@ const SEARCH_HEIGHT = 64;
 export function MapScreen({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation('map');
   const { servers, scene } = useServices();
-  const { shown } = useStore(scene);
+  const { shown, marker } = useStore(scene);
   const path = usePathname();
   const isSearching = path === '/search';
   const isMeasuring = path === '/' || path === '/result';
@@ -87,7 +87,10 @@ export function MapScreen({ children }: { children: ReactNode }): ReactElement {
       <MapView
         tileUrl={servers.activeUrl() + MAP_TILES.path}
         route={route}
-        pins={isMeasuring ? pins : []}
+        pins={[
+          ...(isMeasuring ? pins : []),
+          ...(marker ? [{ name: null, label: t('marker'), point: marker, pending: false }] : []),
+        ]}
         frame={frame}
         insets={insets}
         credit={info?.credits.join(' · ') ?? OSM_CREDIT}

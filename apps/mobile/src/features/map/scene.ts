@@ -1,5 +1,5 @@
 import type { WholeRiver } from '@river-length/client';
-import { type Box, type Place, type Section, boxAround, boxOfPath } from '@river-length/core';
+import { type Box, type LatLon, type Place, type Section, boxAround, boxOfPath } from '@river-length/core';
 import type { Drawing } from '../../map/layers';
 
 const PLACE_RADIUS_M = 3000;
@@ -7,6 +7,8 @@ const PLACE_RADIUS_M = 3000;
 /** What a sheet has put on the map in place of the measurement. */
 export interface Scene {
   shown: WholeRiver | { place: Place } | null;
+  /** Where the profile is being read. */
+  marker: LatLon | null;
 }
 
 export function drawingOf(shown: Scene['shown'], section: Section | null): Drawing {

@@ -9,6 +9,7 @@ import { Icon } from '../../ui/Icon';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { useIsWide, useTheme } from '../../ui/theme';
+import { ProfileChart } from '../profile/ProfileChart';
 import { lengthText, riverTitle, sectionFigures } from './figures';
 
 export function ResultSheet({ section, isStale }: { section: Section; isStale: boolean }): ReactElement {
@@ -73,6 +74,11 @@ export function ResultSheet({ section, isStale }: { section: Section; isStale: b
       </View>
       {(isOpen || isWide) && (
         <>
+          <ProfileChart
+            profile={section.profile}
+            path={section.pathCoords}
+            source={section.sources.elevation}
+          />
           <FigureRows figures={details} />
           <Text kind="caption" tone="secondary" style={styles.caveat}>
             {t('timesCaveat')}

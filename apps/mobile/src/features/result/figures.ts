@@ -39,8 +39,12 @@ export function boundText(t: Words, figure: string, isLowerBound: boolean): stri
   return isLowerBound ? t('atLeast', { figure }) : figure;
 }
 
-export function heightText(t: Words, metres: number | null): string {
-  return metres === null ? MISSING : t('metres', { value: Math.round(metres) });
+/** The coarse grid is good to about a hundred metres. */
+export function heightText(t: Words, metres: number | null, source: Section['sources']['elevation']): string {
+  if (metres === null) return MISSING;
+  return source === 'coarse'
+    ? t('about', { figure: t('metres', { value: 100 * Math.round(metres / 100) }) })
+    : t('metres', { value: Math.round(metres) });
 }
 
 export function meanText(t: Words, unit: 'flow' | 'area', value: number | null | undefined): string {
@@ -85,7 +89,7 @@ export function sectionFigures(
       { label: t('sinuosity'), value: bound(section.sinuosity.toFixed(2)) },
       {
         label: t('drop'),
-        value: heightText(t, section.dropM),
+        value: heightText(t, section.dropM, section.sources.elevation),
         source: sourceText(t, section.sources.elevation),
       },
       {
@@ -93,8 +97,8 @@ export function sectionFigures(
         value:
           gradientMPerKm === null ? MISSING : t('perKilometre', { value: significant(gradientMPerKm, 2) }),
       },
-      { label: t('elevationA'), value: heightText(t, section.elevAM) },
-      { label: t('elevationB'), value: heightText(t, section.elevBM) },
+      { label: t('elevationA'), value: heightText(t, section.elevAM, section.sources.elevation) },
+      { label: t('elevationB'), value: heightText(t, section.elevBM, section.sources.elevation) },
       {
         label: t('discharge'),
         value: meanText(t, 'flow', section.dischargeM3s),

@@ -11,6 +11,7 @@ import { type Figure, FigureRows } from '../../ui/FigureRows';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { closeRoute } from '../../ui/closeRoute';
+import { ProfileChart } from '../profile/ProfileChart';
 import {
   boundText,
   heightText,
@@ -33,7 +34,7 @@ function riverFigures(t: TFunction<'river'>, words: TFunction<'result'>, river: 
     ...length(t('fromHeadwater'), river.fromHeadwaterM),
     {
       label: t('drop'),
-      value: heightText(words, river.dropM),
+      value: heightText(words, river.dropM, river.elevationSource),
       source: river.dropM === null ? undefined : sourceText(words, river.elevationSource),
     },
     {
@@ -127,6 +128,9 @@ export function RiverSheet({ id }: { id: string }): ReactElement {
           icon="downstream"
           onPress={() => router.replace(`/river/${into.id}`)}
         />
+      )}
+      {whole && (
+        <ProfileChart profile={whole.profile} path={whole.stem} source={whole.river.elevationSource} />
       )}
       {river && <FigureRows figures={riverFigures(t, words, river)} />}
     </Sheet>

@@ -8,14 +8,19 @@ const LONGEST_RUN = 5;
 
 /** Turns ways that meet their own river head to head at one end, and tail to tail at the other. */
 export function turnBackwardWays(shop: Workshop): void {
-  const { ends, kinds, lengthsM } = shop.topology;
+  const { ends, kinds, lengthsM, undirected } = shop.topology;
   const onlyNeighbour = (way: number, side: 'start' | 'end'): Touch | null => {
     const own = ends[way][side].filter((touch) => touch.way !== way && shop.sameRiver(way, touch.way));
-    return own.length === 1 ? own[0] : null;
+    return own.length === 1 && !undirected[own[0].way] ? own[0] : null;
   };
   const runs: number[][] = [];
   kinds.forEach((kind, way) => {
-    if ((kind !== 'river' && kind !== 'stream') || onlyNeighbour(way, 'start')?.at !== 'start') return;
+    if (
+      (kind !== 'river' && kind !== 'stream') ||
+      undirected[way] ||
+      onlyNeighbour(way, 'start')?.at !== 'start'
+    )
+      return;
     const run = [way];
     let next = onlyNeighbour(way, 'end');
     for (; next?.at === 'start' && run.length < LONGEST_RUN; next = onlyNeighbour(next.way, 'end'))

@@ -34,10 +34,8 @@ function touchedWays({ topology }: Workshop, start: number): Set<number> {
 export function tieLooseEnds(shop: Workshop): void {
   const { kinds } = shop.topology;
   const joined = new Set<string>();
-  kinds.forEach((kind, way) => {
-    for (const side of kind === 'canal' ? (['start', 'end'] as const) : (['end'] as const)) {
-      const end = shop.looseEnd(way, side);
-      if (!end) continue;
+  kinds.forEach((_, way) => {
+    for (const end of shop.looseEnds(way, 'end')) {
       const touched = touchedWays(shop, way);
       const candidates = shop.waysIn(boxAround(end.point, REACH_M)).flatMap((other) => {
         const line = !touched.has(other) && !joined.has(`${other} ${way}`) && shop.way(other).line;
@@ -65,18 +63,19 @@ export function joinPieces(shop: Workshop): void {
   const pieces = connectedSets(topology, (first, second) => shop.sameRiver(first, second));
   const gaps: { from: LooseEnd; to: LooseEnd; lengthM: number }[] = [];
   topology.kinds.forEach((kind, way) => {
-    const from = isSnappable({ kind }) && shop.looseEnd(way, 'end');
-    if (!from) return;
     const limitM = kind === 'stream' ? STREAM_GAP_M : RIVER_GAP_M;
-    for (const other of shop.waysIn(boxAround(from.point, limitM))) {
-      const to =
-        shop.sameRiver(way, other) && !grouping.sideStreams.has(other) && shop.looseEnd(other, 'start');
-      if (to && haversineM(from.point, to.point) <= limitM)
-        gaps.push({ from, to, lengthM: haversineM(from.point, to.point) });
+    for (const from of isSnappable({ kind }) ? shop.looseEnds(way, 'end') : []) {
+      const others = shop
+        .waysIn(boxAround(from.point, limitM))
+        .filter((other) => shop.sameRiver(way, other) && !grouping.sideStreams.has(other));
+      for (const to of others.flatMap((other) => shop.looseEnds(other, 'start'))) {
+        const lengthM = haversineM(from.point, to.point);
+        if (lengthM <= limitM) gaps.push({ from, to, lengthM });
+      }
     }
   });
   for (const { from, to } of sortBy(gaps, ({ lengthM }) => lengthM)) {
-    if (pieces.find(from.way) === pieces.find(to.way) || !shop.looseEnd(from.way, 'end')) continue;
+    if (pieces.find(from.way) === pieces.find(to.way) || !shop.looseEnd(from.way, from.side)) continue;
     pieces.join(from.way, to.way);
     shop.draw('gap', from, [from.point, to.point], 'gaps bridged');
   }

@@ -13,11 +13,8 @@ export function mend(context: StageContext): { topology: Topology; grouping: Gro
     const topology = findTopology(context);
     return { topology, grouping: groupWays(topology, context.staging.relations(), continues) };
   };
-  // Turning comes first, since a backward way makes false loose ends. The overview's gaps are not slips.
-  const rounds = context.overview
-    ? [[tieLooseEnds]]
-    : [[turnBackwardWays], [crossLakes, tieLooseEnds], [joinPieces]];
-  for (const repairs of rounds) {
+  // Turning comes first, since a backward way makes false loose ends.
+  for (const repairs of [[turnBackwardWays], [crossLakes, tieLooseEnds], [joinPieces]]) {
     const { topology, grouping } = survey();
     const shop = new Workshop(context, topology, grouping);
     for (const repair of repairs) repair(shop);

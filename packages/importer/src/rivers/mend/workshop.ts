@@ -54,11 +54,18 @@ export class Workshop {
   /** An end from which no water goes on, or a start to which none comes. */
   looseEnd(way: number, side: LooseEnd['side']): LooseEnd | null {
     const touches = this.topology.ends[way][side];
-    const isLoose =
-      this.topology.kinds[way] === 'canal' ? touches.length === 0 : touches.every(({ at }) => at === side);
+    const isLoose = this.topology.undirected[way]
+      ? touches.length === 0
+      : touches.every(({ at }) => at === side);
     if (!isLoose || this.tied.has(`${way} ${side}`)) return null;
     const { line } = this.way(way);
     return { way, side, point: vertexAt(line, side === 'start' ? 0 : vertexCount(line) - 1) };
+  }
+
+  /** Its loose ends that may be on that side of the flow: both, for a way with no direction. */
+  looseEnds(way: number, side: LooseEnd['side']): LooseEnd[] {
+    const sides = this.topology.undirected[way] ? (['start', 'end'] as const) : [side];
+    return sides.flatMap((each) => this.looseEnd(way, each) ?? []);
   }
 
   /** In one relation, or of one name. */
