@@ -100,3 +100,18 @@ test('leaving out each gauge in turn, the median error is at most 5%', async () 
     expect(median(list)).toBeLessThanOrEqual(0.05);
   }
 }, 200_000);
+
+test("Andorra's weirs, dams and waterfalls are read from the PBF and listed once on a walk", async () => {
+  const { store, measure, summary } = await imported([realData('osm/extracts/andorra.osm.pbf')]);
+  console.info(`Andorra: ${summary.counts.landmarks} landmarks on a line`);
+  const kinds = new Set<string>();
+  for (const id of store.riverIds(2000)) {
+    const { source, mouth } = store.river(id)!;
+    const { landmarks } = await measure(source, mouth).catch(() => ({ landmarks: [] }));
+    for (const { kind } of landmarks) kinds.add(kind);
+    expect(new Set(landmarks.map(({ kind, distanceM }) => `${kind} ${distanceM}`)).size).toBe(
+      landmarks.length,
+    );
+  }
+  expect([...kinds]).toEqual(expect.arrayContaining(['weir', 'dam', 'waterfall', 'culvert']));
+});

@@ -143,3 +143,23 @@ test('with a bare server, the local elevation source gives a long section its dr
   const { dropM } = await client.measure(await client.snap(ends[0]), await client.snap(ends[1]));
   expect(dropM).toBeGreaterThan(1500);
 });
+
+test('an SRTM tile from a URL keeps a dam as a step, across voids', async () => {
+  const damColumn = (point(20_000).lon - 20) * 1200;
+  const cells = Int16Array.from({ length: 1201 ** 2 }, (_, cell) =>
+    (cell % 1201) % 50 === 7 ? -32_768 : cell % 1201 < damColumn ? 300 : 260,
+  );
+  const mirror = createServer((_, response) => response.end(Buffer.from(cells.buffer.slice(0)).swap16()));
+  await new Promise<void>((resolve) => mirror.listen(0, '127.0.0.1', resolve));
+  const terrain = [`http://127.0.0.1:${(mirror.address() as AddressInfo).port}/N00E020.hgt`];
+  const dam = way(3, { waterway: 'dam' }, line([20_000, -200], [20_000, 200]));
+  const { measure } = await drawnWith({ terrain }, MAIN, dam).finally(() =>
+    mirror.close().closeAllConnections(),
+  );
+  // The fit tilts each level by up to 1.5 m, which comes off the 40 m step.
+  expect((await measure(point(19_990), point(20_010))).dropM).toBeCloseTo(37, 0);
+  expect(await measure(point(6000), point(19_000))).toMatchObject({
+    elevAM: expect.closeTo(300, 0),
+    dropM: null,
+  });
+});

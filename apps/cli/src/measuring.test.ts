@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRiverClient, createServers } from '@river-length/client';
+import { pathDistancesM } from '@river-length/core';
 import { createServer } from '@river-length/server';
 import fc from 'fast-check';
 import { BIRCH, type Xy, at, river, stream, way } from '../../../packages/core/src/testing/draw';
@@ -243,6 +244,9 @@ describe('walks', () => {
       );
       const [a, b] = [at(places[0]), at(places[1 + (pick % lines.length)])];
       const there = await whole.measure(a, b);
+      const pathM = pathDistancesM(there.pathCoords).at(-1)!;
+      expect(pathM).toBeCloseTo(there.channelLengthM, 1);
+      expect(pathM).toBeGreaterThanOrEqual(there.straightM);
       expect((await whole.measure(b, a)).channelLengthM).toBeCloseTo(there.channelLengthM, 0);
       expect((await split.measure(a, b)).channelLengthM).toBeCloseTo(there.channelLengthM, 0);
     });

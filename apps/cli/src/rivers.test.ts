@@ -1,8 +1,9 @@
 import { lineFromPath, distanceToRingsM, pointBetween } from '@river-length/core';
+import type { Pack } from '@river-length/protocol';
 import { placeSearch, searchRivers } from '@river-length/store';
 import { type Xy, at, river, stream, way } from '../../../packages/core/src/testing/draw';
 import { ASSETS_DIR } from './paths';
-import { drawn, km, measure, straight } from './testing/imported';
+import { drawn, km, measure, measureOn, straight } from './testing/imported';
 
 const DIFFERENT = { code: 'different-rivers' };
 const relation = (name: string, members: [number, string?][]) => ({
@@ -171,6 +172,25 @@ describe('whole rivers', () => {
     expect([Math.round(lengthM), Math.round(allChannelsM), complete]).toEqual([10_000, 13_000, true]);
   });
 
+  test('reach a mouth that ends in a small loop', async () => {
+    const [{ lengthM }] = await found(
+      'curl',
+      way(1, river('Curl'), [
+        [0, 0],
+        [1000, 0],
+        [1000, 500],
+      ]),
+      way(2, river('Curl'), [
+        [1000, 0],
+        [9000, 0],
+        [9050, 0],
+        [9050, 50],
+        [9000, 0],
+      ]),
+    );
+    expect(lengthM).toBeCloseTo(9000, 0);
+  });
+
   test('are not complete while a member is missing', async () => {
     expect(
       (await found('cut', straight(1, river('Cut'), 0, 3000), relation('Cut', [[1], [2]])))[0].complete,
@@ -262,26 +282,67 @@ test('a river closed to boats measures, and alone carries a notice', async () =>
   expect(await noticesOn({ intermittent: 'no' })).toEqual([]);
 });
 
-test('a weir across the river is no line to walk', async () => {
-  const weir = way(2, { waterway: 'weir' }, [
-    [1000, -40],
-    [1000, 0],
-    [1000, 40],
-  ]);
-  expect(
-    km(
-      await measure(
-        [
-          way(1, river('Main'), [
-            [0, 0],
-            [1000, 0],
-            [3000, 0],
-          ]),
-          weir,
-        ],
+test('a weir, a dam that shares no node, a culvert, and a fall just below B are landmarks', async () => {
+  const across = (id: number, waterway: string, x: number) =>
+    way(id, { waterway }, [
+      [x, -40],
+      [x, 45],
+    ]);
+  const { landmarks } = await measure(
+    [
+      straight(1, stream('Main'), 0, 3000),
+      straight(2, stream('Main', { tunnel: 'culvert' }), 3000, 3020),
+      straight(3, stream('Main'), 3020, 4100),
+      straight(4, stream('Main'), 4100, 9000),
+      way(5, { waterway: 'weir' }, [
+        [1000, -40],
+        [1000, 0],
         [1000, 40],
-        [3000, 0],
-      ),
-    ),
-  ).toBe(2);
+      ]),
+      across(6, 'dam', 2000),
+      across(7, 'dam', 5200),
+      { type: 'node', id: 8, ...at([4600, 5]), tags: { waterway: 'waterfall' } },
+    ],
+    [0, 0],
+    [4000, 0],
+  );
+  expect(landmarks.map(({ kind, distanceM }) => [kind, Math.round(distanceM)])).toEqual([
+    ['weir', 1000],
+    ['dam', 2000],
+    ['culvert', 3000],
+    ['waterfall', 4600],
+  ]);
+});
+
+test('a walk down three confluences brings only the rivers that it passes', async () => {
+  const { backend } = await drawn(
+    way(1, stream('Brook'), [
+      [0, 2000],
+      [0, 0],
+    ]),
+    way(2, river('Small'), [
+      [-3000, 0],
+      [0, 0],
+      [3000, 0],
+    ]),
+    way(3, river('Large'), [
+      [3000, 4000],
+      [3000, 0],
+      [3000, -4000],
+    ]),
+    way(4, river('Great'), [
+      [0, -4000],
+      [3000, -4000],
+      [9000, -4000],
+    ]),
+    way(5, stream('Aside'), [
+      [6000, 0],
+      [3000, 0],
+    ]),
+  );
+  const from = { ...at([0, 2000]), wayId: 1 };
+  const pack = (await backend.query({ kind: 'route', from, to: { ...at([9000, -4000]), wayId: 4 } })) as Pack;
+  expect(pack.rivers.map(({ name }) => name)).toEqual(['Brook', 'Small', 'Large', 'Great']);
+  const section = await measureOn(backend, from, at([9000, -4000]));
+  expect([km(section), section.direction]).toEqual([15, 'downstream']);
 });

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { StoreWriter, addPlace, indexRiverNames } from '@river-length/store';
 import { attachHydrology, checkHydrology } from './hydrology';
+import { placeLandmarks } from './landmarks';
 import { readSource } from './read';
 import { Collector } from './read/collector';
 import { StagingFile } from './read/staging';
@@ -74,6 +75,7 @@ export async function importRivers(options: ImportOptions): Promise<ImportSummar
       throw new ImportError(`Cannot import ${sources.join(', ')}: there is no waterway line in it`);
     const context = { staging, store, report, assetsDir, overview };
     buildRivers(context);
+    placeLandmarks(context);
     await fitTerrain(context, terrain);
     await attachHydrology(context, hydrology);
     indexRiverNames(store);

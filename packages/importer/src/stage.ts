@@ -1,4 +1,4 @@
-import type { Line, Water, WayKind } from '@river-length/core';
+import type { LandmarkKind, Line, Water, WayKind } from '@river-length/core';
 import type { StoreWriter } from '@river-length/store';
 
 export type Tags = Record<string, string>;
@@ -22,6 +22,15 @@ export interface RawRelation {
   members: { wayId: number; role: string }[];
 }
 
+export interface RawLandmark {
+  /** Such as `n123` or `w45`. */
+  id: string;
+  kind: LandmarkKind;
+  name?: string;
+  /** Of no length for a node. */
+  line: Line;
+}
+
 /** What the read stage leaves on disk. Sources are merged: each element is there once. */
 export interface Staging {
   readonly wayCount: number;
@@ -32,6 +41,7 @@ export interface Staging {
   putWay(way: RawWay): void;
   relations(): Iterable<RawRelation>;
   waters(): Iterable<Water>;
+  landmarks(): Iterable<RawLandmark>;
 }
 
 /** An input that stops the import. The message names the file and the cause. */

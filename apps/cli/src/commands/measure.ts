@@ -31,6 +31,9 @@ function asText(measurement: Measurement): string {
     Gradient: figure(measurement.gradientMPerKm, 'm/km', '—'),
     Discharge: figure(measurement.dischargeM3s, 'm³/s', 'not available'),
     'Basin area': figure(measurement.basinKm2, 'km²', 'not available'),
+    Landmarks:
+      measurement.landmarks.map(({ kind, distanceM }) => `${kind} at ${kilometres(distanceM)}`).join(', ') ||
+      'none mapped',
     Kayak: duration(times.kayakMin),
     Paddleboard: duration(times.supMin),
     Walking: duration(times.walkMin),

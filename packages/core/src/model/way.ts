@@ -50,18 +50,7 @@ export interface Series<Source extends string> {
 }
 
 export const HAZARD_KINDS = ['weir', 'dam', 'waterfall', 'rapids', 'culvert', 'tunnel', 'pipe'] as const;
-export const LANDMARK_KINDS = [
-  ...HAZARD_KINDS,
-  'lock',
-  'sluice',
-  'put_in',
-  'take_out',
-  'access',
-  'slipway',
-  'portage',
-  'campsite',
-  'shelter',
-] as const;
+export const LANDMARK_KINDS = [...HAZARD_KINDS, 'lock', 'sluice'] as const;
 export type LandmarkKind = (typeof LANDMARK_KINDS)[number];
 
 export interface WayLandmark {

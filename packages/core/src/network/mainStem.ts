@@ -27,7 +27,10 @@ function isAgainstFlow({ ways, edgeWay }: Graph, arc: number): boolean {
 function looseEnds(graph: Graph, turn: number): number[] {
   const ends: number[] = [];
   for (let node = 0; node < graph.nodeCount; node++) {
-    const arcs = graph.nodeArcs.subarray(graph.firstArc[node], graph.firstArc[node + 1]);
+    // A loop that returns to the node carries no water on.
+    const arcs = graph.nodeArcs
+      .subarray(graph.firstArc[node], graph.firstArc[node + 1])
+      .filter((arc) => graph.arcNode[arc ^ 1] !== node);
     const isEnd =
       arcs.length === 1 ? !isAgainstFlow(graph, arcs[0] ^ turn) : arcs.every((arc) => (arc & 1) === turn);
     if (arcs.length > 0 && isEnd) ends.push(node);

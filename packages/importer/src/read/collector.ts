@@ -3,7 +3,15 @@ import { type LatLon, type Line, type Place, UNITS_PER_DEGREE, lineFromPath } fr
 import type { Report, Tags } from '../stage';
 import { assembleRings } from './rings';
 import type { StagingFile } from './staging';
-import { isRiverRelation, keptTags, lineKind, placeSize, waterKind, wayFlags } from './tagPolicy';
+import {
+  isRiverRelation,
+  keptTags,
+  landmarkKind,
+  lineKind,
+  placeSize,
+  waterKind,
+  wayFlags,
+} from './tagPolicy';
 
 /** Null where the source lacks the node. */
 export type Points = readonly (LatLon | null | undefined)[];
@@ -51,9 +59,16 @@ export class Collector {
     private readonly addPlace: (place: Place, names: string[], size: number) => void,
   ) {}
 
-  node(tags: Tags, center: Points[number]): void {
+  private landmark(id: string, tags: Tags, line: Line | undefined): void {
+    const kind = landmarkKind(tags);
+    if (kind && line) this.staging.addLandmark({ id, kind, name: tags.name, line });
+  }
+
+  node(id: number, tags: Tags, center: Points[number]): void {
+    if (!isOnGlobe(center)) return;
+    this.landmark(`n${id}`, tags, lineFromPath([center, center]));
     const size = placeSize(tags);
-    if (size === null || !isOnGlobe(center)) return;
+    if (size === null) return;
     const names = Object.entries(keptTags(tags)).flatMap(([key, name]) =>
       key.includes('name') ? [name] : [],
     );
@@ -61,6 +76,7 @@ export class Collector {
   }
 
   way(id: number, tags: Tags, points: Points, inherited: boolean = false): void {
+    if (landmarkKind(tags)) return this.landmark(`w${id}`, tags, runsOf(points)[0]);
     const kind = lineKind(tags);
     if (!kind) return this.area(2 * id, `w${id}`, tags, [points]);
     const runs = runsOf(tags.flow_direction === 'backward' ? points.toReversed() : points);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Tags } from '../stage';
 import { type Collector, type Points, idFromGeometry } from './collector';
+import { landmarkKind } from './tagPolicy';
 
 const points = z.array(z.object({ lat: z.number(), lon: z.number() }).nullable()).optional();
 const elementSchema = z.object({
@@ -54,7 +55,7 @@ function readOverpass(items: readonly unknown[], collector: Collector): void {
     ),
   );
   for (const { type, id, tags } of elements)
-    if (type === 'node' && tags) collector.node(tagsOf(tags), nodes.get(id));
+    if (type === 'node' && tags) collector.node(id, tagsOf(tags), nodes.get(id));
   const wayPoints = new Map<number, Points>();
   const tagged = new Set<number>();
   for (const { id, tags, geometry, nodes: refs = [] } of elements.filter(({ type }) => type === 'way')) {
@@ -87,7 +88,7 @@ function readGeoJson(items: readonly unknown[], collector: Collector): void {
       /^w(?:ay\/)?(\d+)$/.exec(String(tags['@id'] ?? id ?? tags.id))?.[1] ??
       /^\d+$/.exec(tags.osm_id ?? '')?.[0];
     if (geometry.type === 'Point') {
-      collector.node(tags, pointsOf([geometry.coordinates])[0]);
+      collector.node(idFromGeometry(geometry.coordinates), tags, pointsOf([geometry.coordinates])[0]);
     } else if (geometry.type === 'LineString') {
       collector.way(
         osmId ? Number(osmId) : idFromGeometry(geometry.coordinates),
@@ -98,6 +99,7 @@ function readGeoJson(items: readonly unknown[], collector: Collector): void {
       for (const part of geometry.coordinates) collector.way(idFromGeometry(part), tags, pointsOf(part));
     } else {
       const rings = geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat();
+      if (landmarkKind(tags)) collector.way(idFromGeometry(rings), tags, pointsOf(rings[0] ?? []));
       collector.area(idFromGeometry(rings), String(id ?? tags.name ?? 'polygon'), tags, rings.map(pointsOf));
     }
   }

@@ -10,7 +10,7 @@ import {
   listBlocks,
   readBlock,
 } from './pbfBlocks';
-import { isRiverRelation, lineKind, waterKind } from './tagPolicy';
+import { isRiverRelation, landmarkKind, lineKind, waterKind } from './tagPolicy';
 
 const WAY_MEMBER = 1;
 
@@ -47,7 +47,7 @@ export function readPbf(fd: number, name: string, collector: Collector): void {
   let refCount = 0;
   eachBlock('ways', wayBlocks, (place) => {
     for (const { id, tags, refs } of elementsOf(readBlock(fd, place), GROUP.way)) {
-      if (!lineKind(tags) && !waterKind(tags) && !memberIds.has(id)) continue;
+      if (!lineKind(tags) && !landmarkKind(tags) && !waterKind(tags) && !memberIds.has(id)) continue;
       const added = file
         .sql('INSERT OR IGNORE INTO pbf_ways VALUES (?, ?, ?)')
         .run(id, JSON.stringify(tags), JSON.stringify(refs));
@@ -64,7 +64,7 @@ export function readPbf(fd: number, name: string, collector: Collector): void {
   const places = new Float64Array(2 * refCount).fill(NaN);
   eachBlock('nodes', nodeBlocks, (place) =>
     eachNode(readBlock(fd, place), (id, lat, lon, tags) => {
-      if (tags) collector.node(tags, { lat, lon });
+      if (tags) collector.node(id, tags, { lat, lon });
       const index = firstAtLeast(nodeIds, id);
       if (nodeIds[index] === id) places.set([lat, lon], 2 * index);
     }),

@@ -2,7 +2,7 @@ import { type Water, type WayKind } from '@river-length/core';
 import { type PackedWater, decodeLine, encodeLine, packWater, unpackWater } from '@river-length/protocol';
 import { Store } from '@river-length/store';
 import Database from 'better-sqlite3';
-import type { RawRelation, RawWay, Staging, Tags } from '../stage';
+import type { RawLandmark, RawRelation, RawWay, Staging, Tags } from '../stage';
 
 type WayRow = { id: number; kind: WayKind; flags: number; tags: string; line: string };
 
@@ -21,6 +21,7 @@ export class StagingFile implements Staging {
       PRAGMA journal_mode = OFF; PRAGMA synchronous = OFF; BEGIN;
       CREATE TABLE ways (id INTEGER PRIMARY KEY, kind TEXT, flags INTEGER, tags TEXT, line TEXT, inherited INTEGER);
       CREATE TABLE relations (id INTEGER PRIMARY KEY, members INTEGER, data TEXT);
+      CREATE TABLE landmarks (id TEXT PRIMARY KEY, kind TEXT, name TEXT, line TEXT);
       CREATE TABLE waters (id INTEGER PRIMARY KEY, data TEXT);
     `);
   }
@@ -53,6 +54,19 @@ export class StagingFile implements Staging {
     this.file
       .sql('INSERT OR IGNORE INTO waters VALUES (?, ?)')
       .run(water.id, JSON.stringify(packWater(water)));
+  }
+
+  addLandmark({ id, kind, name, line }: RawLandmark): void {
+    this.file
+      .sql('INSERT OR IGNORE INTO landmarks VALUES (?, ?, ?, ?)')
+      .run(id, kind, name ?? null, encodeLine(line));
+  }
+
+  *landmarks(): Iterable<RawLandmark> {
+    type Row = Pick<RawLandmark, 'id' | 'kind'> & { name: string | null; line: string };
+    for (const row of this.file.sql('SELECT * FROM landmarks').iterate() as Iterable<Row>) {
+      yield { ...row, name: row.name ?? undefined, line: decodeLine(row.line) };
+    }
   }
 
   get wayCount(): number {

@@ -1,4 +1,4 @@
-import { type Water, WayFlag, type WayKind } from '@river-length/core';
+import { type LandmarkKind, type Water, WayFlag, type WayKind } from '@river-length/core';
 import type { Tags } from '../stage';
 
 /** An allow-list: `waterway=*` also holds dams, docks and areas. */
@@ -17,7 +17,7 @@ const LINE_KINDS: ReadonlySet<string> = new Set<WayKind>([
 const FLOWING_WATERS: ReadonlySet<string> = new Set(['river', 'canal', 'stream', 'rapids', 'lock']);
 const STILL_WATERS: ReadonlySet<string> = new Set(['lake', 'reservoir', 'lagoon', 'oxbow', 'pond']);
 const KEPT_KEYS =
-  /^(name(:[\w-]+)?|(alt|int|official|loc)_name|distance|length|waterway|wikidata|discharge|flow_rate|basin|basin_size|basin:area|catchment_area)$/;
+  /^(name(:[\w-]+)?|(alt|int|official|loc)_name|tunnel|distance|length|waterway|wikidata|discharge|flow_rate|basin|basin_size|basin:area|catchment_area)$/;
 
 export function lineKind(tags: Tags): WayKind | null {
   return LINE_KINDS.has(tags.waterway) && tags.area !== 'yes' ? (tags.waterway as WayKind) : null;
@@ -72,4 +72,17 @@ const TYPICAL_POPULATION = new Map([
 export function placeSize(tags: Tags): number | null {
   const typical = TYPICAL_POPULATION.get(tags.place);
   return typical && tags.name ? Number(tags.population) || typical : null;
+}
+
+const LANDMARKS = new Map<string, LandmarkKind>([
+  ['weir', 'weir'],
+  ['dam', 'dam'],
+  ['waterfall', 'waterfall'],
+  ['rapids', 'rapids'],
+  ['lock_gate', 'lock'],
+  ['sluice_gate', 'sluice'],
+]);
+
+export function landmarkKind(tags: Tags): LandmarkKind | undefined {
+  return LANDMARKS.get(tags.waterway);
 }

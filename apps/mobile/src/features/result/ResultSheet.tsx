@@ -10,6 +10,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { useIsWide, useTheme } from '../../ui/theme';
 import { ProfileChart } from '../profile/ProfileChart';
+import { Hazards } from './Hazards';
 import { lengthText, riverTitle, sectionFigures } from './figures';
 
 export function ResultSheet({ section, isStale }: { section: Section; isStale: boolean }): ReactElement {
@@ -51,6 +52,7 @@ export function ResultSheet({ section, isStale }: { section: Section; isStale: b
             </Text>
           </View>
         </View>
+        {!section.lowerBound && <Hazards section={section} showsAll={isOpen || isWide} />}
         {section.lowerBound && (
           <Text kind="caption" tone="secondary">
             {t('overview')}
