@@ -191,6 +191,23 @@ describe('whole rivers', () => {
     expect(lengthM).toBeCloseTo(9000, 0);
   });
 
+  test('keep to the bed where a pipe of their own name cuts a bend', async () => {
+    const bend = way(1, river('Power'), [
+      [-500, 0],
+      [0, 0],
+      [0, 4000],
+      [2000, 4000],
+      [2000, 0],
+      [2500, 0],
+    ]);
+    const [{ lengthM }] = await found(
+      'power',
+      bend,
+      straight(2, { waterway: 'pressurised', name: 'Power' }, 0, 2000),
+    );
+    expect(lengthM).toBeCloseTo(11_000, 0);
+  });
+
   test('are not complete while a member is missing', async () => {
     expect(
       (await found('cut', straight(1, river('Cut'), 0, 3000), relation('Cut', [[1], [2]])))[0].complete,

@@ -11,8 +11,8 @@ export interface Figure {
 
 export function FigureRows({ figures }: { figures: Figure[] }): ReactElement[] {
   const borderColor = useTheme().rule;
-  return figures.map(({ label, value, source }) => (
-    <View key={label} style={[styles.row, { borderColor }]}>
+  return figures.map(({ label, value, source }, index) => (
+    <View key={index} style={[styles.row, { borderColor }]}>
       <View>
         <Text tone="secondary">{label}</Text>
         {source && (

@@ -1,6 +1,6 @@
 import type { Line } from '../geo/line';
 
-/** OSM's `waterway` values, and three kinds of line that the import adds. */
+/** OSM's `waterway` values, the two kinds of line that the import draws, and portages. */
 export const WAY_KINDS = [
   'river',
   'stream',

@@ -1,9 +1,11 @@
 import type { StemPiece } from '../model/river';
-import { type Way, WayFlag } from '../model/way';
+import { type Way, WayFlag, isConnector } from '../model/way';
 import { type Graph, buildGraph } from './graph';
 import { PathFinder } from './pathFinder';
 
 const SIDE_STREAM_COST = 5;
+/** A power pipe may bear its river's name, but the stem keeps to the bed. */
+const CONNECTOR_COST = 100;
 const AGAINST_FLOW_COST = 20;
 /** Bounds the searches for a river with hundreds of loose ends. */
 const MOST_SOURCES = 64;
@@ -57,6 +59,7 @@ export function mainStem(ways: readonly Way[]): MainStem {
     (_, arc) =>
       graph.edgeLengthM[arc >> 1] *
       (isSideStream(graph, arc) ? SIDE_STREAM_COST : 1) *
+      (isConnector(graph.ways[graph.edgeWay[arc >> 1]]) ? CONNECTOR_COST : 1) *
       (isAgainstFlow(graph, arc) ? AGAINST_FLOW_COST : 1),
   );
   const finder = new PathFinder(graph);

@@ -1,19 +1,17 @@
-import { type LandmarkKind, type Water, WayFlag, type WayKind } from '@river-length/core';
+import {
+  type LandmarkKind,
+  type Water,
+  WAY_KINDS,
+  WayFlag,
+  isUnmapped,
+  type WayKind,
+} from '@river-length/core';
 import type { Tags } from '../stage';
 
 /** An allow-list: `waterway=*` also holds dams, docks and areas. */
-const LINE_KINDS: ReadonlySet<string> = new Set<WayKind>([
-  'river',
-  'stream',
-  'canal',
-  'tidal_channel',
-  'flowline',
-  'ditch',
-  'drain',
-  'pressurised',
-  'link',
-  'fairway',
-]);
+const LINE_KINDS: ReadonlySet<string> = new Set(
+  WAY_KINDS.filter((kind) => !isUnmapped({ kind }) && kind !== 'portage'),
+);
 const FLOWING_WATERS: ReadonlySet<string> = new Set(['river', 'canal', 'stream', 'rapids', 'lock']);
 const STILL_WATERS: ReadonlySet<string> = new Set(['lake', 'reservoir', 'lagoon', 'oxbow', 'pond']);
 const KEPT_KEYS =

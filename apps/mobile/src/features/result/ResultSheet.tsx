@@ -10,7 +10,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { useIsWide, useTheme } from '../../ui/theme';
 import { ProfileChart } from '../profile/ProfileChart';
-import { Hazards } from './Hazards';
+import { Hazards, landmarkFigures } from './Hazards';
 import { lengthText, riverTitle, sectionFigures } from './figures';
 
 export function ResultSheet({ section, isStale }: { section: Section; isStale: boolean }): ReactElement {
@@ -52,7 +52,7 @@ export function ResultSheet({ section, isStale }: { section: Section; isStale: b
             </Text>
           </View>
         </View>
-        {!section.lowerBound && <Hazards section={section} showsAll={isOpen || isWide} />}
+        {!section.lowerBound && <Hazards section={section} />}
         {section.lowerBound && (
           <Text kind="caption" tone="secondary">
             {t('overview')}
@@ -82,6 +82,7 @@ export function ResultSheet({ section, isStale }: { section: Section; isStale: b
             source={section.sources.elevation}
           />
           <FigureRows figures={details} />
+          <FigureRows figures={landmarkFigures(t, section, section.landmarks)} />
           <Text kind="caption" tone="secondary" style={styles.caveat}>
             {t('timesCaveat')}
           </Text>
