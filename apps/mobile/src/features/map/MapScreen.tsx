@@ -20,6 +20,7 @@ const FRAME_MARGIN = 48;
 /** Room for the hint above a route, and for Clear below it. */
 const CONTROLS_HEIGHT = 90;
 const SEARCH_HEIGHT = 64;
+const LEAST_FRAME_HEIGHT = 60;
 
 /** The home screen. `children` is the route's sheet, which lies over the live map. */
 export function MapScreen({ children }: { children: ReactNode }): ReactElement {
@@ -53,13 +54,18 @@ export function MapScreen({ children }: { children: ReactNode }): ReactElement {
       : [];
   });
 
+  const isTall = insets.bottom > height / 2;
   const subject = subjectOf(shown, section);
   const fit = useEffectEvent((opening: boolean): void => {
     const box = opening ? path === '/' && pins.length === 0 && info?.box : subject?.box();
+    const top = insets.top + SEARCH_HEIGHT + (isMeasuring && !isTall ? CONTROLS_HEIGHT : FRAME_MARGIN);
     const padding = {
-      top: insets.top + SEARCH_HEIGHT + (isMeasuring ? CONTROLS_HEIGHT : FRAME_MARGIN),
+      top,
       right: insets.right + FRAME_MARGIN,
-      bottom: Math.min(height * 0.6, insets.bottom + CONTROLS_HEIGHT),
+      bottom: Math.min(
+        height - top - LEAST_FRAME_HEIGHT,
+        insets.bottom + (isTall ? FRAME_MARGIN : CONTROLS_HEIGHT),
+      ),
       left: insets.left + FRAME_MARGIN,
     };
     // A found point goes to the very centre.
@@ -73,12 +79,12 @@ export function MapScreen({ children }: { children: ReactNode }): ReactElement {
   // Without it the map opens on the world, and measuring reports the failure.
   useEffect(() => void servers.info().then(setInfo, () => undefined), [servers]);
   useEffect(() => fit(true), [info]);
-  // Only for a new subject: a map that moved after each drag would fight the finger.
+  // Only for a new subject or sheet size: a map that moved after each drag would fight the finger.
   useEffect(() => {
     // A moment later, once its sheet has been laid out.
     const timer = hasSheet ? setTimeout(() => fit(false), 50) : undefined;
     return () => clearTimeout(timer);
-  }, [hasSheet, subject?.id]);
+  }, [hasSheet, isTall, subject?.id]);
   const route = useMemo(() => routeShape(drawingOf(shown, section)), [shown, section]);
 
   const sides = { left: insets.left + GUTTER, right: insets.right + GUTTER };
